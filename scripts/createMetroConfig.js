@@ -1,0 +1,19 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+
+/** Returns the Metro configuration for `projectRoot`: the repository root or `dev/`. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [repositoryRoot];
+  return withNativeWind(config, {
+    input: path.join(repositoryRoot, 'app/global.css'),
+    configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
