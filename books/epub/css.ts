@@ -1,0 +1,113 @@
+import {
+  generate as generateCss,
+  parse as parseCss,
+  walk as walkCss,
+  type Atrule,
+  type CssNode,
+  type Declaration,
+} from 'css-tree';
+
+import type { ContainerFile } from './container';
+import type { ResourceCollector } from './references';
+
+const REM_PER_UNIT: Record<string, number> = { px: 1 / 16, pt: 1 / 12 };
+const REM_PER_KEYWORD: Record<string, number> = {
+  'xx-small': 0.6,
+  'x-small': 0.75,
+  small: 0.875,
+  medium: 1,
+  large: 1.125,
+  'x-large': 1.5,
+  'xx-large': 2,
+};
+const PREFIXED_PROPERTY =
+  /^-(epub|webkit)-(?=writing-mode|text-orientation|text-emphasis|text-align-last|line-break|word-break|text-underline-position)/;
+
+function getRemSize(node: CssNode): number | undefined {
+  if (node.type === 'Identifier') return REM_PER_KEYWORD[node.name.toLowerCase()];
+  if (node.type !== 'Dimension') return undefined;
+  const remPerUnit = REM_PER_UNIT[node.unit.toLowerCase()];
+  return remPerUnit && remPerUnit * Number(node.value);
+}
+
+/** Converts absolute text sizes to rem so that they follow the font size setting. At 16px nothing changes. */
+function rewriteDeclaration(declaration: Declaration): void {
+  declaration.property = declaration.property.replace(PREFIXED_PROPERTY, '').replace(/^-epub-/, '-webkit-');
+  if (declaration.value.type !== 'Value' || !/^(font|font-size|line-height)$/i.test(declaration.property))
+    return;
+  declaration.value.children = declaration.value.children.map((node): CssNode => {
+    const remSize = getRemSize(node);
+    return remSize ? { type: 'Dimension', value: String(Number(remSize.toFixed(4))), unit: 'rem' } : node;
+  });
+}
+
+function rewriteTree(tree: CssNode, base: ContainerFile, collector: ResourceCollector): string {
+  walkCss(tree, (node) => {
+    if (node.type === 'Declaration') rewriteDeclaration(node);
+    if (node.type === 'Url') node.value = collector.rewriteUrl(node.value, base) ?? 'data:,';
+    // The URL of a namespace is an identifier, not a resource.
+    return node.type === 'Atrule' && node.name === 'namespace' ? walkCss.skip : undefined;
+  });
+  return generateCss(tree);
+}
+
+function isAtRule(node: CssNode, name: string): node is Atrule {
+  return node.type === 'Atrule' && node.name.toLowerCase() === name;
+}
+
+async function rewriteRules(
+  css: string,
+  base: ContainerFile,
+  collector: ResourceCollector,
+  visitedFiles: Set<ContainerFile>,
+) {
+  const { container } = collector.publication;
+  const tree = parseCss(css, { parseRulePrelude: false, parseCustomProperty: true });
+  let namespaceRules = '';
+  let otherRules = '';
+  for (const rule of tree.type === 'StyleSheet' ? tree.children.toArray() : []) {
+    if (isAtRule(rule, 'import')) {
+      const [target, mediaQuery] =
+        rule.prelude?.type === 'AtrulePrelude' ? rule.prelude.children.toArray() : [];
+      const file =
+        target?.type === 'Url' || target?.type === 'String'
+          ? container.resolveFile(target.value, base)
+          : null;
+      if (!file || visitedFiles.has(file)) continue;
+      const imported = await rewriteRules(
+        await container.readText(file),
+        file,
+        collector,
+        visitedFiles.add(file),
+      );
+      namespaceRules += imported.namespaceRules;
+      otherRules +=
+        mediaQuery?.type === 'MediaQueryList'
+          ? `@media ${generateCss(mediaQuery)}{${imported.otherRules}}`
+          : imported.otherRules;
+    } else if (isAtRule(rule, 'namespace')) {
+      namespaceRules += generateCss(rule);
+    } else {
+      otherRules += rewriteTree(rule, base, collector);
+    }
+  }
+  return { namespaceRules, otherRules };
+}
+
+/** Inlines `@import` rules and rewrites URLs, relative to the file `base`, and declarations. */
+export async function rewriteStylesheet(
+  css: string,
+  base: ContainerFile,
+  collector: ResourceCollector,
+): Promise<string> {
+  const { namespaceRules, otherRules } = await rewriteRules(css, base, collector, new Set([base]));
+  return namespaceRules + otherRules;
+}
+
+export function rewriteInlineStyle(style: string, base: ContainerFile, collector: ResourceCollector): string {
+  return rewriteTree(
+    parseCss(style, { context: 'declarationList', parseCustomProperty: true }),
+    base,
+    collector,
+  );
+}

@@ -1,0 +1,33 @@
+/** Increment when the format of any prepared or unpacked file changes. Other versions are deleted at startup. */
+export const CACHE_VERSION_NAME = 'v1';
+
+export const BOOKS_ROOT = 'books';
+export const STAGING_ROOT = 'staging';
+export const CACHE_ROOT = 'cache';
+export const PREPARED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/prepared`;
+export const UNPACKED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/unpacked`;
+
+/** Returns the paths of one book's files, relative to the storage root. */
+export function getBookPaths(bookId: string) {
+  const preparedDirectory = `${PREPARED_ROOT}/${bookId}`;
+  const unpackedDirectory = `${UNPACKED_ROOT}/${bookId}`;
+  return {
+    /** User data: the book file, its cover and its thumbnail. */
+    bookDirectory: `${BOOKS_ROOT}/${bookId}`,
+
+    /** Derived data that is never evicted. */
+    preparedDirectory,
+    manifest: `${preparedDirectory}/manifest.json`,
+    anchors: `${preparedDirectory}/anchors.json`,
+    getTextChunk: (chunkIndex: number) => `${preparedDirectory}/text-${chunkIndex}.json`,
+    getCfiChunk: (chunkIndex: number) => `${preparedDirectory}/cfi-${chunkIndex}.json`,
+
+    /** Derived EPUB data that is evicted above a size limit. */
+    unpackedDirectory,
+    archiveDirectory: `${unpackedDirectory}/archive`,
+    /** Exists once every archive entry is extracted. */
+    archiveEntries: `${unpackedDirectory}/entries.json`,
+    getSection: (sectionIndex: number) => `${unpackedDirectory}/section-${sectionIndex}.json`,
+    getStylesheet: (resourceId: number) => `${unpackedDirectory}/stylesheet-${resourceId}.json`,
+  };
+}

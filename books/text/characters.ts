@@ -1,0 +1,3 @@
+export function containsLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
+}

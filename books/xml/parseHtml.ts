@@ -1,0 +1,48 @@
+import { isCDATA, isTag, isText, Text, type ChildNode, type Document, type ParentNode } from 'domhandler';
+import { findAll } from 'domutils';
+import { decodeHTMLStrict } from 'entities';
+import { parseDocument } from 'htmlparser2';
+
+const VOID_TAGS = new Set(['br', 'hr', 'img', 'link', 'meta']);
+const OPTIONAL_END_TAGS = new Set(['p', 'li', 'td', 'tr', 'dd']);
+
+/** Detects HTML syntax that an XML parse nests incorrectly: upper-case tags and omitted end tags. */
+function hasHtmlSyntax(document: Document): boolean {
+  return findAll(() => true, document).some(({ name, children, parent }) => {
+    if (VOID_TAGS.has(name)) return children.length > 0;
+    if (OPTIONAL_END_TAGS.has(name)) return parent !== null && isTag(parent) && parent.name === name;
+    return name === 'BODY' || name === 'P';
+  });
+}
+
+function decodeEntities(parent: ParentNode): void {
+  parent.children = parent.children.map((child): ChildNode => {
+    if (isCDATA(child))
+      return new Text(
+        child.children
+          .filter(isText)
+          .map(({ data }) => data)
+          .join(''),
+      );
+    if (isText(child)) child.data = decodeHTMLStrict(child.data);
+    if (isTag(child)) {
+      for (const [name, value] of Object.entries(child.attribs))
+        child.attribs[name] = decodeHTMLStrict(value);
+      decodeEntities(child);
+    }
+    return child;
+  });
+}
+
+/**
+ * Parses XHTML to the tree that an XML processor builds, which CFIs require, and accepts HTML entities.
+ * Markup in HTML syntax is parsed as HTML.
+ */
+export function parseHtml(markup: string): Document {
+  const document = parseDocument(markup, { xmlMode: true, decodeEntities: false });
+  if (hasHtmlSyntax(document)) {
+    return parseDocument(markup, { recognizeSelfClosing: true, lowerCaseAttributeNames: false });
+  }
+  decodeEntities(document);
+  return document;
+}
