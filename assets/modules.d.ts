@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.zip' {
+  const assetId: number;
+  export default assetId;
+}

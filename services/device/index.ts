@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+
+import type { Archives } from './archives';
+import type { FileStore } from './files';
+import type { Sqlite } from './sqlite';
+import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
+import type { NativePdfViewProps, WebViewProps } from './views';
+
+/** Every capability that touches hardware or the outside world. An entry point supplies all of them. */
+export interface Device {
+  archives: Archives;
+  backButton: BackButton;
+  filePicker: FilePicker;
+  files: FileStore;
+  haptics: Haptics;
+  lifecycle: AppLifecycle;
+  localization: Localization;
+  /** Null on a device without a native PDF renderer, where pdf.js renders every PDF. */
+  NativePdfView: ComponentType<NativePdfViewProps> | null;
+  random: Random;
+  sqlite: Sqlite;
+  wakeLock: WakeLock;
+  WebView: ComponentType<WebViewProps>;
+}
+
+let installedAdapters: Partial<Device> = {};
+
+/** Adds or replaces adapters. Command-line tools and unit tests install only the ones that they use. */
+export function installAdapters(adapters: Partial<Device>): void {
+  installedAdapters = { ...installedAdapters, ...adapters };
+}
+
+export function getAdapter<Name extends keyof Device>(name: Name): Device[Name] {
+  const adapter = installedAdapters[name];
+  if (adapter === undefined) throw new Error(`Adapter "${name}" is not installed`);
+  return adapter as Device[Name];
+}

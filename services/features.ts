@@ -1,0 +1,60 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentType } from 'react';
+
+import type { TranslationKey } from '@/services/i18n';
+import type { StackParamList, TabParamList } from '@/services/navigation';
+import { logError } from '@/utils/logging';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export interface TabDefinition {
+  name: keyof TabParamList;
+  labelKey: TranslationKey;
+  icon: IconName;
+  activeIcon: IconName;
+  Screen: ComponentType;
+}
+
+export interface ScreenDefinition {
+  name: keyof StackParamList;
+  /** Reads its parameters with `useRoute`. */
+  Screen: ComponentType;
+  /** True for an empty route below a root layer. It has no transition and no back swipe. */
+  isPlaceholder?: boolean;
+}
+
+/** What a feature contributes to the app. The host of each extension point renders the contributions. */
+export interface FeatureDescriptor {
+  tabs?: TabDefinition[];
+  screens?: ScreenDefinition[];
+  /** Mounted permanently, above the navigator and below the overlays. */
+  rootLayers?: ComponentType[];
+  /** Run once, after the first screen is displayed. */
+  startupTasks?: (() => void | Promise<void>)[];
+}
+
+let registeredFeatures: readonly FeatureDescriptor[] = [];
+
+export function registerFeatures(features: readonly FeatureDescriptor[]): void {
+  registeredFeatures = features;
+}
+
+/** Returns every feature's contributions to `extensionPoint`, in registration order. */
+export function listContributions<Name extends keyof FeatureDescriptor>(extensionPoint: Name) {
+  return registeredFeatures.flatMap((feature): unknown[] => feature[extensionPoint] ?? []) as NonNullable<
+    FeatureDescriptor[Name]
+  >;
+}
+
+let hasRunStartupTasks = false;
+
+/** Runs each startup task once per process, also when the error boundary remounts the app. */
+export function runStartupTasks(): void {
+  if (hasRunStartupTasks) return;
+  hasRunStartupTasks = true;
+  for (const task of listContributions('startupTasks')) {
+    Promise.resolve()
+      .then(task)
+      .catch((error: unknown) => logError(`Startup task ${task.name}`, error));
+  }
+}

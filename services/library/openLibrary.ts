@@ -1,0 +1,12 @@
+import { openLibraryDatabase } from '@/services/database';
+import { loadReadingPrefs } from '@/services/reading/readingPrefs';
+import { loadSettings } from '@/services/settings';
+
+import { cleanUpStorage } from './bookFiles';
+import { loadBooks } from './books';
+
+/** Migrates the database, recovers from an interrupted run, and loads the settings and the books. */
+export async function openLibrary(): Promise<void> {
+  await openLibraryDatabase();
+  await Promise.all([loadSettings(), loadReadingPrefs(), loadBooks(), cleanUpStorage()]);
+}

@@ -1,0 +1,18 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Library: undefined;
+  Discover: undefined;
+};
+
+/** Every stack route. A feature navigates to another feature's screen by name, without importing it. */
+export type StackParamList = {
+  Reader: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export const navigation = createNavigationContainerRef<StackParamList>();
+
+export function openTab(screen: keyof TabParamList): void {
+  navigation.navigate('Tabs', { screen }, { pop: true });
+}

@@ -1,0 +1,54 @@
+import { STAGING_ROOT } from '@/books/storageLayout';
+import { getAdapter } from '@/services/device';
+import { waitForForeground } from '@/services/scheduler';
+import { CodedError } from '@/utils/codedError';
+import { createRpcClient } from '@/utils/rpc';
+import { converterHostMethods, converterMethods } from '@/webview/converter/protocol';
+
+import { fileRangeHandlers } from './fileRanges';
+import { PAGE_TERMINATED_CODE, PageConnection } from './pageConnection';
+
+/** Seconds of foreground time without any message, after which the page is considered hung. */
+const INACTIVITY_TIMEOUT_SECONDS = 120;
+
+export const converterConnection = new PageConnection('converter', converterMethods, converterHostMethods, {
+  ...fileRangeHandlers,
+  async writeFileChunk({ path, writeId, content, encoding, isFirst, isLast }) {
+    const files = getAdapter('files');
+    const temporaryPath = `${STAGING_ROOT}/converter-${writeId}.part`;
+    await files.writeFile(temporaryPath, content, { encoding, append: !isFirst });
+    if (isLast) await files.movePath(temporaryPath, path);
+  },
+});
+
+async function callWithTimeout(method: string, params: unknown): Promise<unknown> {
+  await waitForForeground();
+  let idleSeconds = 0;
+  let lastMessageCount = converterConnection.receivedMessageCount;
+  const interval = setInterval(() => {
+    if (converterConnection.receivedMessageCount !== lastMessageCount) idleSeconds = 0;
+    lastMessageCount = converterConnection.receivedMessageCount;
+    if (getAdapter('lifecycle').isForeground()) idleSeconds++;
+    if (idleSeconds >= INACTIVITY_TIMEOUT_SECONDS) {
+      converterConnection.resetPage(
+        new CodedError('timeout', `${method} sent no message for ${idleSeconds} seconds`),
+      );
+    }
+  }, 1000);
+  try {
+    return await converterConnection.callMethod(method, params);
+  } finally {
+    clearInterval(interval);
+  }
+}
+
+/** Calls the converter page. Every method is idempotent and is retried once if the system kills the page. */
+export const converter = createRpcClient(converterMethods, async (method, params) => {
+  try {
+    return await callWithTimeout(method, params);
+  } catch (error) {
+    if (error instanceof CodedError && error.code === PAGE_TERMINATED_CODE)
+      return callWithTimeout(method, params);
+    throw error;
+  }
+});

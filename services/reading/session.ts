@@ -1,0 +1,54 @@
+import { create } from 'zustand';
+
+import { getProgress, type BookManifest } from '@/books/manifest';
+import type { TextPosition } from '@/books/text/types';
+import type { Book } from '@/services/library/books';
+import type { LocationReport } from '@/webview/reader/protocol';
+
+import { flushProgress, recordBookOpened, scheduleProgressSave } from './progress';
+
+/** One opening of a book in the reader. */
+export interface ReaderSession {
+  readonly id: number;
+  /** The book as it was when the session started. */
+  readonly book: Book;
+  readonly status: 'loading' | 'ready' | 'failed';
+  /** Both are null until the manifest is loaded and the saved location is resolved. */
+  readonly manifest: BookManifest | null;
+  readonly position: TextPosition | null;
+  /** Null until a page is displayed. */
+  readonly report: LocationReport | null;
+  readonly progress: number;
+}
+
+export const useReaderSession = create<{ session: ReaderSession | null }>(() => ({ session: null }));
+
+export function getSession(): ReaderSession | null {
+  return useReaderSession.getState().session;
+}
+
+/** Has no effect when the session `sessionId` has ended. */
+export function updateSession(sessionId: number, changes: Partial<ReaderSession>): void {
+  const session = getSession();
+  if (session?.id === sessionId) useReaderSession.setState({ session: { ...session, ...changes } });
+}
+
+/** Records the page that a surface displays. Only a turn, a jump or a first opening is saved. */
+export function reportLocation(sessionId: number, report: LocationReport): void {
+  const session = getSession();
+  if (session?.id !== sessionId || !session.manifest) return;
+  const { book, manifest } = session;
+  const progress = report.isAtEnd ? 1 : getProgress(manifest, report.position);
+  updateSession(sessionId, { status: 'ready', position: report.position, report, progress });
+
+  const isFirstReport = session.report === null;
+  if (isFirstReport) recordBookOpened(book);
+  if (report.cause === 'turn' || report.cause === 'jump' || (isFirstReport && book.location === '')) {
+    scheduleProgressSave({ book, position: report.position, progress });
+  }
+}
+
+export function endSession(): void {
+  void flushProgress();
+  useReaderSession.setState({ session: null });
+}

@@ -1,0 +1,43 @@
+import { Asset } from 'expo-asset';
+
+import runtimeManifest from '@/assets/generated/runtime.json';
+import runtimeArchive from '@/assets/generated/runtime.zip';
+import { STAGING_ROOT } from '@/books/storageLayout';
+import { getAdapter } from '@/services/device';
+import { createPageHtml } from '@/services/pages/pageHtml';
+import { createSingleFlight } from '@/utils/singleFlight';
+
+const RUNTIME_ROOT = 'runtime';
+const RUNTIME_DIRECTORY = `${RUNTIME_ROOT}/${runtimeManifest.hash}`;
+
+const runSingleFlight = createSingleFlight<void>();
+
+async function installRuntimeAssets(): Promise<void> {
+  const files = getAdapter('files');
+  if (await files.hasPath(RUNTIME_DIRECTORY)) return;
+  const workingDirectory = `${STAGING_ROOT}/runtime`;
+  const archivePath = `${workingDirectory}/runtime.zip`;
+  const outputDirectory = `${workingDirectory}/output`;
+  try {
+    const asset = await Asset.fromModule(runtimeArchive).downloadAsync();
+    await files.copyFromUri(asset.localUri ?? asset.uri, archivePath);
+    await getAdapter('archives').extractEntries(archivePath, outputDirectory);
+    for (const pageName of ['converter', 'reader'] as const) {
+      // The nonce is generated on the device, so that the author of a book cannot know it.
+      await files.writeFile(
+        `${outputDirectory}/${pageName}.html`,
+        createPageHtml(pageName, getAdapter('random').createUuid()),
+      );
+    }
+    await files.deletePath(RUNTIME_ROOT);
+    await files.movePath(outputDirectory, RUNTIME_DIRECTORY);
+  } finally {
+    await files.deletePath(workingDirectory);
+  }
+}
+
+/** Returns the storage path of `fileName` in the bundled runtime archive, extracting it if its hash changed. */
+export async function getRuntimeAssetPath(fileName: string): Promise<string> {
+  await runSingleFlight(RUNTIME_DIRECTORY, installRuntimeAssets);
+  return `${RUNTIME_DIRECTORY}/${fileName}`;
+}

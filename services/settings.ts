@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+
+import { getDatabase } from '@/services/database';
+
+/** Each field falls back to its default when the stored value is missing or invalid. */
+export const appSettingsSchema = z.object({
+  /** Null follows the device language. */
+  uiLanguage: z.enum(['en', 'fr', 'es', 'pt', 'ig', 'zh']).nullable().catch(null),
+  /** Null follows the device color scheme. */
+  uiTheme: z.enum(['light', 'dark', 'amoled']).nullable().catch(null),
+});
+
+export type AppSettings = z.infer<typeof appSettingsSchema>;
+
+export const useSettings = create<AppSettings>(() => appSettingsSchema.parse({}));
+
+export async function loadSettings(): Promise<void> {
+  const rows = await getDatabase().queryRows<{ name: string; value: string }>(
+    'SELECT name, value FROM settings',
+  );
+  const storedValues = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
+  useSettings.setState(appSettingsSchema.parse(storedValues));
+}
+
+export async function saveSetting<Name extends keyof AppSettings>(
+  name: Name,
+  value: AppSettings[Name],
+): Promise<void> {
+  await getDatabase().runStatement(
+    'INSERT OR REPLACE INTO settings (name, value, updatedAt) VALUES (?, ?, ?)',
+    [name, JSON.stringify(value), Date.now()],
+  );
+  useSettings.setState({ [name]: value });
+}

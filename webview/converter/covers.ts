@@ -1,0 +1,52 @@
+import type { ConverterEnvironment } from './environment';
+import { writeBase64File } from './output';
+import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from './protocol';
+
+/** Lengths of the longer side, in pixels. */
+export const COVER_LENGTH = 1200;
+const THUMBNAIL_LENGTH = 510;
+const JPEG_QUALITY = 0.85;
+
+type ImageSource = HTMLCanvasElement | HTMLImageElement;
+
+function scaleImage(
+  environment: ConverterEnvironment,
+  source: ImageSource,
+  maxLength: number,
+): HTMLCanvasElement {
+  const scale = Math.min(maxLength / Math.max(source.width, source.height), 1);
+  const canvas = environment.createCanvas(Math.ceil(source.width * scale), Math.ceil(source.height * scale));
+  const context = getCanvasContext(canvas);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, canvas.width, canvas.height);
+  return canvas;
+}
+
+export function getCanvasContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`Cannot allocate a ${canvas.width}x${canvas.height} canvas`);
+  return context;
+}
+
+/** Writes `source` to `directory` as a cover and a thumbnail in JPEG format. */
+export async function writeCoverFiles(
+  environment: ConverterEnvironment,
+  source: ImageSource,
+  directory: string,
+): Promise<void> {
+  const cover = scaleImage(environment, source, COVER_LENGTH);
+  const canvasesByFileName = {
+    [COVER_FILE_NAME]: cover,
+    [THUMBNAIL_FILE_NAME]: scaleImage(environment, cover, THUMBNAIL_LENGTH),
+  };
+  for (const [fileName, canvas] of Object.entries(canvasesByFileName)) {
+    const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+    await writeBase64File(
+      environment.host,
+      `${directory}/${fileName}`,
+      dataUrl.slice(dataUrl.indexOf(',') + 1),
+    );
+  }
+}

@@ -1,0 +1,12 @@
+import type { RpcHandlers } from '@/utils/rpc';
+
+import type { ConverterEnvironment } from './environment';
+import { createEpubHandlers } from './epubHandlers';
+import { createPdfHandlers } from './pdfHandlers';
+import type { converterMethods } from './protocol';
+
+export function createConverterHandlers(
+  environment: ConverterEnvironment,
+): RpcHandlers<typeof converterMethods> {
+  return { ...createEpubHandlers(environment), ...createPdfHandlers(environment) };
+}

@@ -1,0 +1,103 @@
+import type { FontObfuscation } from '@/books/epub/encryption';
+import {
+  RESOURCE_URL_PATTERN,
+  type PreparedSection,
+  type PreparedStylesheet,
+  type ResourceReference,
+} from '@/books/epub/preparedContent';
+import { getBookPaths } from '@/books/storageLayout';
+import { readStoredFile } from '@/webview/shared/files';
+
+export interface LoadedSection {
+  /** A detached `<html>` element with its stylesheets inlined and its resources as blob URLs. */
+  readonly root: HTMLElement;
+  releaseResources(): void;
+}
+
+type ResourceUrls = Map<number, string>;
+
+async function deobfuscateFont(font: Blob, { key, byteCount }: FontObfuscation): Promise<Blob> {
+  const header = new Uint8Array(await font.slice(0, byteCount).arrayBuffer());
+  return new Blob([
+    header.map((byte, index) => byte ^ (key[index % key.length] ?? 0)),
+    font.slice(byteCount),
+  ]);
+}
+
+function replaceResourceUrls(text: string, urls: ResourceUrls): string {
+  return text.replace(RESOURCE_URL_PATTERN, (_, resourceId: string) => urls.get(Number(resourceId)) ?? '');
+}
+
+function applyResourceUrls(root: Element, urls: ResourceUrls): void {
+  for (const style of root.querySelectorAll('style'))
+    style.textContent = replaceResourceUrls(style.textContent, urls);
+  for (const element of root.querySelectorAll('[src], [poster], [style], [*|href]:not(a)')) {
+    for (const attribute of element.attributes) attribute.value = replaceResourceUrls(attribute.value, urls);
+  }
+}
+
+function revokeUrls(urls: ResourceUrls): void {
+  urls.forEach((url) => URL.revokeObjectURL(url));
+}
+
+/** Reads the prepared sections of one book. Stylesheets are loaded once and shared between sections. */
+export class SectionLoader {
+  private readonly paths;
+  private readonly stylesheets = new Map<number, Promise<string>>();
+  private readonly stylesheetUrls: ResourceUrls[] = [];
+
+  constructor(bookId: string) {
+    this.paths = getBookPaths(bookId);
+  }
+
+  async loadSection(sectionIndex: number): Promise<LoadedSection> {
+    const section: PreparedSection = JSON.parse(
+      await readStoredFile(this.paths.getSection(sectionIndex), 'text'),
+    );
+    const [urls, stylesheets] = await Promise.all([
+      this.loadResources(section.resources),
+      Promise.all(section.stylesheetIds.map((resourceId) => this.loadStylesheet(resourceId))),
+    ]);
+    const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
+    if (urls.size > 0) applyResourceUrls(sectionDocument.documentElement, urls);
+    // The links are in the order of `stylesheetIds`.
+    sectionDocument.querySelectorAll('link').forEach((link, index) => {
+      link.replaceWith(
+        Object.assign(sectionDocument.createElement('style'), {
+          media: link.media,
+          textContent: stylesheets[index],
+        }),
+      );
+    });
+    return { root: sectionDocument.documentElement, releaseResources: () => revokeUrls(urls) };
+  }
+
+  disposeLoader(): void {
+    this.stylesheetUrls.forEach(revokeUrls);
+  }
+
+  private async loadResources(resources: readonly ResourceReference[]): Promise<ResourceUrls> {
+    const entries = resources.map(async ({ id, path, mediaType, obfuscation }) => {
+      const file = await readStoredFile(`${this.paths.archiveDirectory}/${path}`, 'blob');
+      const content = obfuscation ? await deobfuscateFont(file, obfuscation) : file;
+      return [id, URL.createObjectURL(content.slice(0, content.size, mediaType))] as const;
+    });
+    return new Map(await Promise.all(entries));
+  }
+
+  private loadStylesheet(resourceId: number): Promise<string> {
+    const stylesheet = this.stylesheets.get(resourceId) ?? this.readStylesheet(resourceId);
+    this.stylesheets.set(resourceId, stylesheet);
+    stylesheet.catch(() => this.stylesheets.delete(resourceId));
+    return stylesheet;
+  }
+
+  private async readStylesheet(resourceId: number): Promise<string> {
+    const { css, resources }: PreparedStylesheet = JSON.parse(
+      await readStoredFile(this.paths.getStylesheet(resourceId), 'text'),
+    );
+    const urls = await this.loadResources(resources);
+    this.stylesheetUrls.push(urls);
+    return replaceResourceUrls(css, urls);
+  }
+}

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+
+import { textPositionSchema, textRangeSchema } from '@/books/text/positions';
+import type { RpcMethods } from '@/utils/rpc';
+import { fileRangeMethods, storedFileSchema } from '@/webview/shared/protocol';
+
+/** Identifies one opening of a book, so that the app can discard a late report from an earlier one. */
+const sessionId = z.int();
+
+const displaySettingsSchema = z.object({
+  colors: z.object({ isDark: z.boolean(), page: z.string(), text: z.string(), link: z.string() }),
+  /** True when `colors` replace the colors that the book specifies. */
+  overridesColors: z.boolean(),
+  fontSize: z.number(),
+  /** A percentage. 100 fits a fixed-size page to the screen. */
+  zoom: z.number(),
+});
+
+const openBookParamsSchema = z.object({
+  sessionId,
+  bookId: z.uuid(),
+  file: storedFileSchema,
+  position: textPositionSchema,
+  settings: displaySettingsSchema,
+});
+
+const locationReportSchema = z.object({
+  /** The reading position. A `restore` or `layout` report repeats the previous one. */
+  position: textPositionSchema,
+  visibleRange: textRangeSchema,
+  isAtEnd: z.boolean(),
+  cause: z.enum(['restore', 'layout', 'turn', 'jump']),
+});
+
+const linkTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('anchor'), anchorKey: z.string() }),
+  z.object({ type: z.literal('external'), url: z.string() }),
+]);
+
+const turnStepSchema = z.literal([-1, 1]);
+
+export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
+export type OpenBookParams = z.infer<typeof openBookParamsSchema>;
+export type LocationReport = z.infer<typeof locationReportSchema>;
+export type LinkTarget = z.infer<typeof linkTargetSchema>;
+/** 1 is forward in reading order. */
+export type TurnStep = z.infer<typeof turnStepSchema>;
+
+/** Calls from the app to the reader page. Each resolves once its result is displayed. */
+export const readerMethods = {
+  openBook: { params: openBookParamsSchema, result: z.void() },
+  closeBook: { params: z.void(), result: z.void() },
+  applySettings: { params: displaySettingsSchema, result: z.void() },
+  goToPosition: { params: textPositionSchema, result: z.void() },
+  turnPage: { params: turnStepSchema, result: z.void() },
+  /** Directs hardware keyboard events to the page. */
+  focusPage: { params: z.void(), result: z.void() },
+} satisfies RpcMethods;
+
+/** Calls from the reader page to the app. */
+export const readerHostMethods = {
+  ...fileRangeMethods,
+  reportLocation: { params: z.object({ sessionId, report: locationReportSchema }), result: z.void() },
+  reportCenterTap: { params: z.void(), result: z.void() },
+  reportLinkPress: { params: linkTargetSchema, result: z.void() },
+  /** Rewrites a section file that was evicted. */
+  restoreSection: {
+    params: z.object({ bookId: z.uuid(), sectionIndex: z.int().nonnegative() }),
+    result: z.void(),
+  },
+} satisfies RpcMethods;
