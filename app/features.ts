@@ -1,0 +1,13 @@
+import { discoverFeature } from '@/features/discover';
+import { importFeature } from '@/features/import';
+import { libraryFeature } from '@/features/library';
+import { readerFeature } from '@/features/reader';
+import type { FeatureDescriptor } from '@/services/features';
+
+export const features: readonly FeatureDescriptor[] = [
+  // This order is the order of tabs, root layers and every other contribution.
+  libraryFeature,
+  discoverFeature,
+  readerFeature,
+  importFeature,
+];

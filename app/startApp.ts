@@ -1,0 +1,19 @@
+import './global.css';
+import '@/services/i18n';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { installAdapters, type Device } from '@/services/device';
+import { registerFeatures } from '@/services/features';
+
+import { App } from './App';
+import { features } from './features';
+
+/** Starts the app on `device`. Each entry point calls this once. */
+export function startApp(device: Device): void {
+  installAdapters(device);
+  registerFeatures(features);
+  void preventAutoHideAsync();
+  registerRootComponent(App);
+}

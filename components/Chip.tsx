@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { getAdapter } from '@/services/device';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  /** Omit for a chip that performs an action instead of toggling. */
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({ label, onPress, icon, isSelected, accessibilityLabel }: ChipProps) {
+  const color = isSelected ? 'on-primary' : 'secondary';
+
+  function handlePress(): void {
+    getAdapter('haptics').playEffect('selection');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={handlePress}
+      className="min-h-11 justify-center"
+    >
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-primary' : 'bg-surface-variant'}`}
+      >
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

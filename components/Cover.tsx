@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+
+import { fontFamilies, shadows, tileGradients, type Gradient } from '@/constants/tokens';
+import { getAdapter } from '@/services/device';
+import type { Book } from '@/services/library/books';
+import { getItemAt, sumBy } from '@/utils/arrays';
+
+import { GradientFill } from './GradientFill';
+import { useTheme } from './theme';
+
+export const COVER_ASPECT_RATIO = 2 / 3;
+/** Below this width the text would be smaller than 11, so a generated cover shows only an initial. */
+const MIN_TITLE_WIDTH = 80;
+const SPINE_GRADIENT: Gradient = ['rgba(0, 0, 0, 0.22)', 'rgba(255, 255, 255, 0.12)', 'rgba(0, 0, 0, 0)'];
+
+interface CoverProps {
+  title: string;
+  author: string;
+  imageUri: string | null;
+  width: number;
+  /** Defaults to a gradient derived from `title`. */
+  gradient?: Gradient;
+}
+
+function selectGradient(title: string): Gradient {
+  const gradients = Object.values(tileGradients);
+  return getItemAt(gradients, sumBy([...title], (character) => character.charCodeAt(0)) % gradients.length);
+}
+
+function GeneratedCover({ title, author, width, gradient = selectGradient(title) }: CoverProps) {
+  const showsTitle = width >= MIN_TITLE_WIDTH;
+  const fontSize = showsTitle ? Math.max(width * 0.115, 11) : width * 0.45;
+  return (
+    <View className="flex-1 p-1.5">
+      <GradientFill colors={gradient} />
+      <View className="flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
+        <NativeText
+          allowFontScaling={false}
+          numberOfLines={5}
+          className="max-w-full text-center text-white"
+          style={{ fontFamily: fontFamilies.serif, fontSize, lineHeight: fontSize * 1.35 }}
+        >
+          {showsTitle ? title : [...title][0]}
+        </NativeText>
+        {showsTitle && author !== '' && (
+          <NativeText allowFontScaling={false} numberOfLines={2} className="text-center text-tab text-white">
+            {author}
+          </NativeText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Shows `imageUri`, or a generated cover when it is null or fails to load. Hidden from screen readers. */
+export function Cover(props: CoverProps) {
+  const { imageUri, width } = props;
+  const { isDark } = useTheme();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  return (
+    <View
+      aria-hidden
+      className="rounded-cover"
+      style={{ width, height: width / COVER_ASPECT_RATIO, boxShadow: shadows.cover }}
+    >
+      <View
+        className={`flex-1 overflow-hidden rounded-cover border-divider bg-surface-variant ${isDark ? 'border' : ''}`}
+      >
+        {imageUri && imageUri !== failedUri ? (
+          <Image
+            source={imageUri}
+            recyclingKey={imageUri}
+            accessibilityLabel=""
+            onError={() => setFailedUri(imageUri)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <GeneratedCover {...props} />
+        )}
+        <View className="absolute inset-y-0 left-0 w-[7%]">
+          <GradientFill colors={SPINE_GRADIENT} direction="horizontal" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function BookCover({ book, width }: { book: Book; width: number }) {
+  const imageUri = book.thumbnailPath && getAdapter('files').getUri(book.thumbnailPath);
+  return <Cover title={book.title} author={book.author} imageUri={imageUri} width={width} />;
+}

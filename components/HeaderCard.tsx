@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { fixedColors, headerGradients } from '@/constants/tokens';
+
+import { GradientFill } from './GradientFill';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface HeaderCardProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back arrow. Set it only on a pushed screen. */
+  onBack?(): void;
+  /** At most two HeaderAction elements. */
+  actions?: ReactNode;
+  /** A second row, such as a search field. */
+  children?: ReactNode;
+}
+
+export function HeaderCard({ title, subtitle, onBack, actions, children }: HeaderCardProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="mx-2.5 mt-2 gap-2 overflow-hidden rounded-group px-5 py-3">
+      <GradientFill colors={headerGradients[useTheme().name]} />
+      <View className="min-h-11 flex-row items-center gap-2">
+        {onBack && (
+          <Touchable
+            aria-label={t('common.back')}
+            onPress={onBack}
+            className="-ml-3 h-11 w-11 items-center justify-center"
+          >
+            <Icon name="arrow-back" color="white" />
+          </Touchable>
+        )}
+        <View className="flex-1">
+          <Text role="heading" variant={onBack ? 'screen-title' : 'heading'} color="white" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="label" color="white" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface HeaderActionProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  showsLabel?: boolean;
+}
+
+export function HeaderAction({ icon, label, onPress, showsLabel }: HeaderActionProps) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} className="min-h-11 min-w-11 items-center justify-center">
+      <View
+        className={`min-h-10 min-w-10 flex-row items-center justify-center gap-1 rounded-input border border-white/40 ${showsLabel ? 'px-3' : ''}`}
+        style={{ backgroundColor: fixedColors.headerAction }}
+      >
+        <Icon name={icon} size={20} color="white" />
+        {showsLabel && (
+          <Text variant="item-title" color="white">
+            {label}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,91 @@
+import NativeSlider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAdapter } from '@/services/device';
+import { clampNumber } from '@/utils/numbers';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useTheme } from './theme';
+
+export interface SliderRange {
+  minimum: number;
+  maximum: number;
+  step: number;
+}
+
+interface SliderProps {
+  label: string;
+  range: SliderRange;
+  value: number;
+  valueLabel: string;
+  onChange(value: number): void;
+}
+
+export function Slider({
+  label,
+  range,
+  value,
+  valueLabel,
+  onChange,
+  onCommit,
+}: SliderProps & { onCommit?(value: number): void }) {
+  const { colors } = useTheme();
+  return (
+    <NativeSlider
+      accessibilityLabel={label}
+      aria-valuenow={Math.round(value)}
+      aria-valuetext={valueLabel}
+      minimumValue={range.minimum}
+      maximumValue={range.maximum}
+      step={range.step}
+      value={value}
+      onValueChange={onChange}
+      onSlidingComplete={onCommit}
+      tapToSeek
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={colors.primary}
+      style={{ flexGrow: 1, height: 44 }}
+    />
+  );
+}
+
+/** A labelled slider between decrement and increment buttons. */
+export function StepperSlider({ label, range, value, valueLabel, onChange }: SliderProps) {
+  const { t } = useTranslation();
+
+  function changeValue(requestedValue: number): void {
+    const newValue = clampNumber(Number(requestedValue.toFixed(4)), range.minimum, range.maximum);
+    if (newValue === value) return;
+    getAdapter('haptics').playEffect('selection');
+    onChange(newValue);
+  }
+
+  return (
+    <View>
+      <View className="flex-row justify-between">
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+        <Text variant="label">{valueLabel}</Text>
+      </View>
+      <View className="-mx-2 flex-row items-center gap-1">
+        <IconButton
+          icon="remove"
+          label={t('common.decrease', { label })}
+          disabled={value <= range.minimum}
+          onPress={() => changeValue(value - range.step)}
+        />
+        <Slider label={label} range={range} value={value} valueLabel={valueLabel} onChange={changeValue} />
+        <IconButton
+          icon="add"
+          label={t('common.increase', { label })}
+          disabled={value >= range.maximum}
+          onPress={() => changeValue(value + range.step)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, fixedColors, shadows } from '@/constants/tokens';
+import { dismissToast, useToastStore } from '@/services/toasts';
+
+import { layerStyles } from './layerStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TAB_BAR_CLEARANCE = 80;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(dismissToast, toast.action ? durationsMs.toastWithAction : durationsMs.toast);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+
+  function runAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={[layerStyles.boxNone, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+    >
+      <View
+        role="status"
+        className="min-h-11 max-w-full flex-row items-center gap-3 rounded-sheet border border-white/20 px-5"
+        style={{ backgroundColor: fixedColors.inverseSurface, boxShadow: shadows.floating }}
+      >
+        <Text variant="item-title" color="white" className="shrink py-2">
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={runAction} className="min-h-11 min-w-11 justify-center">
+            <Text variant="item-title" style={{ color: fixedColors.inversePrimary }}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

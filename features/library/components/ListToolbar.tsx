@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+
+import { updateLibraryView, useLibraryView } from '../store';
+import { SortSheet } from './SortSheet';
+
+export function ListToolbar({ bookCount }: { bookCount: number }) {
+  const { t } = useTranslation();
+  const { viewMode, sortOrder } = useLibraryView();
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const isGrid = viewMode === 'grid';
+  const fieldLabel = t(`library.sort.fields.${sortOrder.field}`);
+  return (
+    <View className="flex-row flex-wrap items-center gap-1 pl-1.5">
+      <Text variant="sheet-title" className="grow">
+        {t('library.bookCount', { count: bookCount })}
+      </Text>
+      <Chip
+        icon={sortOrder.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
+        label={fieldLabel}
+        accessibilityLabel={t('library.sort.open', { field: fieldLabel })}
+        onPress={() => setIsSortSheetOpen(true)}
+      />
+      <IconButton
+        icon={isGrid ? 'list-outline' : 'grid-outline'}
+        color="secondary"
+        label={t(isGrid ? 'library.showList' : 'library.showGrid')}
+        onPress={() => updateLibraryView({ viewMode: isGrid ? 'list' : 'grid' })}
+      />
+      {isSortSheetOpen && <SortSheet onClose={() => setIsSortSheetOpen(false)} />}
+    </View>
+  );
+}

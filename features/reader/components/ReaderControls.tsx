@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { useHasOpenOverlay } from '@/components/Overlay';
+import { useTheme } from '@/components/theme';
+import { useReaderSession } from '@/services/reading/session';
+import { logError } from '@/utils/logging';
+
+import { readerPage } from '../services/webSurface';
+import { useReaderState } from '../store';
+import { BottomBar } from './BottomBar';
+import { ExternalLinkDialog } from './ExternalLinkDialog';
+import { ReaderFailure, ReaderLoading } from './ReaderStatus';
+import { TopBar } from './TopBar';
+
+export function ReaderControls() {
+  const { isDark } = useTheme();
+  const status = useReaderSession(({ session }) => session?.status);
+  const areBarsVisible = useReaderState((state) => state.areBarsVisible);
+  const hasOpenOverlay = useHasOpenOverlay();
+
+  useEffect(() => {
+    if (status === 'ready' && !hasOpenOverlay)
+      readerPage.focusPage().catch((error: unknown) => logError('focusPage', error));
+  }, [status, hasOpenOverlay, areBarsVisible]);
+
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {status === 'loading' && <ReaderLoading />}
+      {status === 'failed' && <ReaderFailure />}
+      {status === 'ready' && areBarsVisible && (
+        <>
+          <TopBar />
+          <BottomBar />
+        </>
+      )}
+      <ExternalLinkDialog />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layerStyles } from '@/components/layerStyles';
+import { PageWebView } from '@/components/PageWebView';
+import { ThemedView } from '@/components/theme';
+import { useReadingPrefs } from '@/services/reading/readingPrefs';
+
+import { useReadingTheme } from '../hooks/useReadingTheme';
+import { readerConnection } from '../services/webSurface';
+import { updateReaderState, useReaderState } from '../store';
+import { NativePdfSurface } from './NativePdfSurface';
+import { PositionLine } from './PositionLine';
+import { ReaderControls } from './ReaderControls';
+
+const MIN_TOP_MARGIN = 16;
+
+export function ReaderLayer() {
+  const { t } = useTranslation();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isFocused = useReaderState((state) => state.isFocused);
+  const { name: themeName, colors, interfaceTheme } = useReadingTheme();
+  const { fontSize, zoom } = useReadingPrefs();
+
+  useEffect(
+    () =>
+      updateReaderState({
+        displaySettings: { colors, overridesColors: themeName !== 'light', fontSize, zoom },
+      }),
+    [colors, themeName, fontSize, zoom],
+  );
+
+  return (
+    <ThemedView
+      testID="reader"
+      theme={interfaceTheme}
+      aria-hidden={!isFocused}
+      collapsable={false}
+      className="absolute inset-0 bg-background"
+      style={!isFocused && layerStyles.hidden}
+    >
+      <View
+        className="flex-1"
+        style={{
+          marginTop: Math.max(top, MIN_TOP_MARGIN),
+          marginRight: right,
+          marginBottom: bottom,
+          marginLeft: left,
+        }}
+      >
+        <View collapsable={false} className="flex-1">
+          <PageWebView connection={readerConnection} accessibilityLabel={t('reader.page')} />
+          <NativePdfSurface />
+        </View>
+        <PositionLine />
+      </View>
+      {isFocused && <ReaderControls />}
+    </ThemedView>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { navigation } from '@/services/navigation';
+import { useReaderSession } from '@/services/reading/session';
+
+import { usePositionLabels } from '../hooks/usePositionLabels';
+
+export function TopBar() {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const title = useReaderSession(({ session }) => session?.book.title);
+  const labels = usePositionLabels();
+  return (
+    <View
+      className="absolute inset-x-0 top-0 border-b border-divider bg-surface"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+        <View className="mr-11 flex-1">
+          <Text role="heading" variant="item-title" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+          {labels?.chapter ? (
+            <Text variant="caption" color="tertiary" numberOfLines={1} className="text-center">
+              {labels.chapter}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { restoreEpubSection } from '@/services/content/preparedFiles';
+import { findBook } from '@/services/library/books';
+import { fileRangeHandlers } from '@/services/pages/fileRanges';
+import { PageConnection } from '@/services/pages/pageConnection';
+import { reportLocation } from '@/services/reading/session';
+import { readerHostMethods, readerMethods } from '@/webview/reader/protocol';
+
+import { toggleBars, useReaderState } from '../store';
+import { followLink } from './links';
+
+export const readerConnection = new PageConnection('reader', readerMethods, readerHostMethods, {
+  ...fileRangeHandlers,
+  reportLocation({ sessionId, report }) {
+    if (useReaderState.getState().renderer === 'web') reportLocation(sessionId, report);
+  },
+  reportCenterTap: toggleBars,
+  reportLinkPress: followLink,
+  async restoreSection({ bookId, sectionIndex }) {
+    const book = findBook(bookId);
+    if (book) await restoreEpubSection(book, sectionIndex);
+  },
+});
+
+export const readerPage = readerConnection.client;

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+import type { DisplaySettings } from '@/webview/reader/protocol';
+
+interface ReaderState {
+  /** True while the Reader route is the focused route. */
+  isFocused: boolean;
+  areBarsVisible: boolean;
+  displaySettings: DisplaySettings | null;
+  renderer: 'web' | 'native';
+}
+
+export const useReaderState = create<ReaderState>(() => ({
+  isFocused: false,
+  areBarsVisible: false,
+  displaySettings: null,
+  renderer: 'web',
+}));
+
+export function updateReaderState(changes: Partial<ReaderState>): void {
+  useReaderState.setState(changes);
+}
+
+export function toggleBars(): void {
+  useReaderState.setState(({ areBarsVisible }) => ({ areBarsVisible: !areBarsVisible }));
+}
