@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+/** The output of `npm run build:web`. */
+export const WEB_BUILD_DIRECTORY = 'dev/dist';
+
+/** Starts an HTTP server on a free loopback port. */
+export async function startLoopbackServer(listener: RequestListener) {
+  const server = createServer(listener).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    stopServer: () => server.close().closeAllConnections(),
+  };
+}
+
+export function startStaticServer(directory = WEB_BUILD_DIRECTORY) {
+  return startLoopbackServer(sirv(directory));
+}

@@ -1,0 +1,87 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { OBJECT_CHARACTER } from '@/books/text/types';
+import { installNodeAdapters } from '@/dev/node/nodeDevice';
+import { classifyImportError } from '@/features/import/services/importFailure';
+import { importFile } from '@/features/import/services/importFile';
+import englishStrings from '@/locales/en.json';
+import { iterateSections } from '@/services/content/bookText';
+import { waitForPreparation } from '@/services/content/preparationQueue';
+import { loadManifest } from '@/services/content/preparedFiles';
+import { closeLibraryDatabase } from '@/services/database';
+import { findBook } from '@/services/library/books';
+import { openLibrary } from '@/services/library/openLibrary';
+
+export interface InspectionReport {
+  file: string;
+  outcome: 'imports' | 'protected' | 'fails';
+  reason: string | null;
+  title: string | null;
+  author: string | null;
+  language: string | null;
+  hasCover: boolean | null;
+  /** The page count of the file itself. Null for a format without pages. */
+  pageCount: number | null;
+  hasTextLayer: boolean | null;
+  toc: { label: string; depth: number }[];
+  text: string;
+}
+
+async function importAndDescribe(file: string): Promise<InspectionReport> {
+  const pickedFile = { uri: pathToFileURL(file).href, name: path.basename(file), size: null };
+  const { book: importedBook } = await importFile({ file: pickedFile, source: 'import' });
+  await waitForPreparation();
+  const book = findBook(importedBook.id) ?? importedBook;
+  const sectionTexts: string[] = [];
+  for await (const { text } of iterateSections(book))
+    sectionTexts.push(text.replaceAll(OBJECT_CHARACTER, ''));
+  return {
+    file,
+    outcome: 'imports',
+    reason: null,
+    title: book.title,
+    author: book.author || null,
+    language: book.language,
+    hasCover: book.coverPath !== null,
+    pageCount: book.format === 'pdf' ? book.pageCount : null,
+    hasTextLayer: book.hasTextLayer,
+    toc: (await loadManifest(book)).toc.map(({ label, depth }) => ({ label, depth })),
+    text: sectionTexts.join('\n'),
+  };
+}
+
+function describeFailure(file: string, error: unknown): InspectionReport {
+  const { code } = classifyImportError(error);
+  if (code === 'internal') console.error(error);
+  return {
+    file,
+    outcome: code === 'protected' ? 'protected' : 'fails',
+    reason: englishStrings.import.errors[code],
+    title: null,
+    author: null,
+    language: null,
+    hasCover: null,
+    pageCount: null,
+    hasTextLayer: null,
+    toc: [],
+    text: '',
+  };
+}
+
+/** Imports `file` into a temporary library with the app's own code and reports the result. */
+export async function inspectFile(file: string): Promise<InspectionReport> {
+  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'leafkeep-'));
+  installNodeAdapters(rootDirectory);
+  await openLibrary();
+  try {
+    return await importAndDescribe(file);
+  } catch (error) {
+    return describeFailure(file, error);
+  } finally {
+    await closeLibraryDatabase();
+    await rm(rootDirectory, { recursive: true });
+  }
+}

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
+import path from 'node:path';
+
+import { createZipArchives } from '@/dev/shared/zipArchives';
+import { installAdapters } from '@/services/device';
+
+import { connectNodeConverter } from './nodeConverter';
+import { createNodeFileStore } from './nodeFileStore';
+import { createNodeSqlite } from './nodeSqlite';
+
+connectNodeConverter();
+
+/** Installs the adapters that storage and import need, with `rootDirectory` as the storage root. */
+export function installNodeAdapters(rootDirectory: string): void {
+  const files = createNodeFileStore(rootDirectory);
+  installAdapters({
+    files,
+    archives: createZipArchives(files, (storagePath) => openAsBlob(path.join(rootDirectory, storagePath))),
+    sqlite: createNodeSqlite(path.join(rootDirectory, 'SQLite')),
+    random: { createUuid: randomUUID },
+    lifecycle: { isForeground: () => true, addListener: () => () => undefined },
+  });
+}

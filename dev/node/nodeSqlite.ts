@@ -1,0 +1,22 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import sqlite from 'node-sqlite3-wasm';
+
+import type { Sqlite, SqlValue } from '@/services/device/sqlite';
+
+export function createNodeSqlite(databaseDirectory: string): Sqlite {
+  return {
+    async openConnection(fileName) {
+      mkdirSync(databaseDirectory, { recursive: true });
+      const database = new sqlite.Database(path.join(databaseDirectory, fileName));
+      // This VFS has no shared memory, so WAL mode requires exclusive locking.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      return {
+        executeScript: async (sql) => database.exec(sql),
+        queryRows: async <Row>(sql: string, params?: SqlValue[]) => database.all(sql, params) as Row[],
+        closeConnection: async () => database.close(),
+      };
+    },
+  };
+}
