@@ -15,7 +15,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Selects `CHROMIUM_PATH`, else a Chromium on `PATH`, else an installed Google Chrome. */
 export function getLaunchOptions(): LaunchOptions {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
