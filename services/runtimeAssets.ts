@@ -2,12 +2,11 @@ import { Asset } from 'expo-asset';
 
 import runtimeManifest from '@/assets/generated/runtime.json';
 import runtimeArchive from '@/assets/generated/runtime.zip';
-import { STAGING_ROOT } from '@/books/storageLayout';
+import { RUNTIME_ROOT, STAGING_ROOT } from '@/books/storageLayout';
 import { getAdapter } from '@/services/device';
 import { createPageHtml } from '@/services/pages/pageHtml';
 import { createSingleFlight } from '@/utils/singleFlight';
 
-const RUNTIME_ROOT = 'runtime';
 const RUNTIME_DIRECTORY = `${RUNTIME_ROOT}/${runtimeManifest.hash}`;
 
 const runSingleFlight = createSingleFlight<void>();

@@ -1,0 +1,4 @@
+import { startApp } from '@/app/startApp';
+import { createPhoneDevice } from '@/platform/device';
+
+startApp(createPhoneDevice());
