@@ -1,4 +1,26 @@
+// Expo compiles this file alone. tsx compiles its TypeScript imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+
+import { themeColors } from './constants/tokens';
+
+const getImagePath = (name: string) => `./assets/generated/${name}.png`;
+
+const CAMERA_PERMISSION = 'Leafkeep uses the camera to scan the code when someone nearby shares a book.';
+
+const BOOK_MIME_TYPES = ['application/epub+zip', 'application/pdf'];
+
+const REQUIRED_REASON_CODES = {
+  // Free space is checked before an import or a download, and shown to the user.
+  DiskSpace: ['E174.1', '85F4.1'],
+  // Files in the app container, and files that the user picked.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // Elapsed time between events in the app.
+  SystemBootTime: ['35F9.1'],
+  // The app's own preferences.
+  UserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Leafkeep',
@@ -8,8 +30,95 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.leafkeep.reader', supportsTablet: true },
-  android: { package: 'app.leafkeep.reader' },
+  icon: getImagePath('icon'),
+  ios: {
+    bundleIdentifier: 'app.leafkeep.reader',
+    buildNumber: '1',
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Leafkeep uses the local network to send books to and receive books from a phone nearby.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASON_CODES).map(([category, reasonCodes]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasonCodes,
+      })),
+    },
+  },
+  android: {
+    package: 'app.leafkeep.reader',
+    versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: getImagePath('adaptive-foreground'),
+      backgroundImage: getImagePath('adaptive-background'),
+      // A themed icon uses only the alpha channel.
+      monochromeImage: getImagePath('adaptive-foreground'),
+    },
+    // Libraries declare these for functions that the app does not call.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    ['expo-file-system', { supportsOpeningDocumentsInPlace: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Leafkeep uses the photo that you choose as the cover of a book.',
+        // `false` would remove the camera permission from the whole app.
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    'expo-localization',
+    [
+      'expo-notifications',
+      {
+        icon: getImagePath('notification-icon'),
+        color: themeColors.light.primary,
+        enableRemoteNotifications: false,
+      },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: BOOK_MIME_TYPES,
+          multipleShareMimeTypes: BOOK_MIME_TYPES,
+        },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: getImagePath('splash'),
+        imageWidth: 120,
+        backgroundColor: themeColors.light.background,
+        dark: { backgroundColor: themeColors.dark.background },
+      },
+    ],
+  ],
   experiments: { reactCompiler: true },
 };
 

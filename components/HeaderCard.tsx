@@ -15,13 +15,15 @@ interface HeaderCardProps {
   subtitle?: string;
   /** Shows the back arrow. Set it only on a pushed screen. */
   onBack?(): void;
+  /** An image before the title. */
+  logo?: ReactNode;
   /** At most two HeaderAction elements. */
   actions?: ReactNode;
   /** A second row, such as a search field. */
   children?: ReactNode;
 }
 
-export function HeaderCard({ title, subtitle, onBack, actions, children }: HeaderCardProps) {
+export function HeaderCard({ title, subtitle, onBack, logo, actions, children }: HeaderCardProps) {
   const { t } = useTranslation();
   return (
     <View className="mx-2.5 mt-2 gap-2 overflow-hidden rounded-group px-5 py-3">
@@ -36,6 +38,7 @@ export function HeaderCard({ title, subtitle, onBack, actions, children }: Heade
             <Icon name="arrow-back" color="white" />
           </Touchable>
         )}
+        {logo}
         <View className="flex-1">
           <Text role="heading" variant={onBack ? 'screen-title' : 'heading'} color="white" numberOfLines={2}>
             {title}

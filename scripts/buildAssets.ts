@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import JSZip from 'jszip';
 
+import { buildIcons } from './buildIcons';
 import { buildFontFiles } from './runtime/fonts';
 import { buildGuideFiles } from './runtime/guide';
 import { buildPageFiles } from './runtime/pages';
@@ -32,4 +33,4 @@ async function buildRuntimeArchive(): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/runtime.json`, JSON.stringify({ hash }));
 }
 
-void buildRuntimeArchive();
+void Promise.all([buildRuntimeArchive(), buildIcons(OUTPUT_DIRECTORY)]);

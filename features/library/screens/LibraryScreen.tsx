@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BrandMark } from '@/components/BrandMark';
 import { HeaderAction, HeaderCard } from '@/components/HeaderCard';
 import { Screen } from '@/components/Screen';
 import { ImportStatusBanner, pickAndImportFiles } from '@/features/import';
@@ -15,6 +16,7 @@ export function LibraryScreen() {
     <Screen>
       <HeaderCard
         title={t('common.appName')}
+        logo={<BrandMark size={32} />}
         actions={
           hasBooks && (
             <HeaderAction showsLabel icon="add" label={t('import.action')} onPress={pickAndImportFiles} />
