@@ -1,0 +1,17 @@
+// The native module of react-native-blob-util. It does not percent-decode paths.
+import fs from 'node:fs';
+
+import { cacheDirectory, documentDirectory } from './sandbox';
+
+export const blobUtilModule = {
+  getConstants: () => ({ CacheDir: cacheDirectory, DocumentDir: documentDirectory }),
+  // The library logs a warning at import when these two are missing.
+  fetchBlob: jest.fn(),
+  fetchBlobForm: jest.fn(),
+  excludeFromBackupKey: jest.fn(async () => undefined),
+  stat: (filePath, callback) => callback(null, { size: fs.statSync(filePath).size }),
+  async slice(sourcePath, destinationPath, startOffset, endOffset) {
+    fs.writeFileSync(destinationPath, fs.readFileSync(sourcePath).subarray(startOffset, endOffset));
+    return destinationPath;
+  },
+};

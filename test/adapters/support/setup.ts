@@ -1,0 +1,34 @@
+// Each library's JavaScript runs unchanged. Only its native module is replaced.
+import { blobUtilModule } from './blobUtilModule';
+import { fileSystemModule } from './fileSystemModule';
+import { installExpoModules, installTurboModules } from './nativeModules';
+import { deleteSandbox, resetSandbox } from './sandbox';
+import { sqliteModule } from './sqliteModule';
+import * as systemModules from './systemModules';
+import { zipArchiveModule } from './zipArchiveModule';
+
+// The test renderer has no native views to receive commands. See viewCommands.ts.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  dispatchCommand: jest.fn(),
+}));
+
+installExpoModules({
+  ExpoAsset: systemModules.assetModule,
+  ExpoCrypto: systemModules.cryptoModule,
+  ExpoDocumentPicker: systemModules.documentPickerModule,
+  ExpoHaptics: systemModules.hapticsModule,
+  ExpoKeepAwake: systemModules.keepAwakeModule,
+  ExpoLocalization: systemModules.localizationModule,
+  ExpoSQLite: sqliteModule,
+  FileSystem: fileSystemModule,
+});
+
+installTurboModules({
+  ReactNativeBlobUtil: blobUtilModule,
+  RNCWebViewModule: systemModules.webViewModule,
+  RNZipArchive: zipArchiveModule,
+});
+
+beforeEach(resetSandbox);
+afterAll(deleteSandbox);
