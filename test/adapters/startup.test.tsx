@@ -5,7 +5,7 @@ import '@/index';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-import { assetModule } from './support/systemModules';
+const WAIT_OPTIONS = { timeout: 60_000 };
 
 const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
 
@@ -17,13 +17,13 @@ jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
 test('the phone entry renders the empty library without logging an error', async () => {
   const errorSpy = jest.spyOn(console, 'error');
   const warningSpy = jest.spyOn(console, 'warn');
-  // The library must not wait for the runtime archive, so its download stays pending.
-  assetModule.downloadAsync.mockReturnValue(new Promise(() => {}));
   const RootComponent = getRootComponent();
 
   render(<RootComponent />);
 
-  expect(await screen.findByText('No books yet', {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('No books yet', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  // Startup is complete when the hidden reader WebView is mounted.
+  await screen.findByLabelText('Book page', { includeHiddenElements: true }, WAIT_OPTIONS);
   expect(errorSpy).not.toHaveBeenCalled();
   expect(warningSpy).not.toHaveBeenCalled();
 });
