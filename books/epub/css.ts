@@ -105,8 +105,10 @@ export async function rewriteStylesheet(
 }
 
 export function rewriteInlineStyle(style: string, base: ContainerFile, collector: ResourceCollector): string {
+  // An important inline declaration would override the reading theme.
+  const declarations = style.replace(/!\s*important/gi, '');
   return rewriteTree(
-    parseCss(style, { context: 'declarationList', parseCustomProperty: true }),
+    parseCss(declarations, { context: 'declarationList', parseCustomProperty: true }),
     base,
     collector,
   );

@@ -4,13 +4,15 @@ import { decodeHTMLStrict } from 'entities';
 import { parseDocument } from 'htmlparser2';
 
 const VOID_TAGS = new Set(['br', 'hr', 'img', 'link', 'meta']);
-const OPTIONAL_END_TAGS = new Set(['p', 'li', 'td', 'tr', 'dd']);
+/** The tags of elements whose end tag is optional in HTML. */
+const START_TAG_PATTERN = /<(p|li|td|tr|dd)(\s[^<>]*[^/<>])?\s?>/g;
+const END_TAG_PATTERN = /<\/(p|li|td|tr|dd)\s*>/g;
 
 /** Detects HTML syntax that an XML parse nests incorrectly: upper-case tags and omitted end tags. */
-function hasHtmlSyntax(document: Document): boolean {
-  return findAll(() => true, document).some(({ name, children, parent }) => {
+function hasHtmlSyntax(markup: string, document: Document): boolean {
+  if (markup.match(START_TAG_PATTERN)?.length !== markup.match(END_TAG_PATTERN)?.length) return true;
+  return findAll(() => true, document).some(({ name, children }) => {
     if (VOID_TAGS.has(name)) return children.length > 0;
-    if (OPTIONAL_END_TAGS.has(name)) return parent !== null && isTag(parent) && parent.name === name;
     return name === 'BODY' || name === 'P';
   });
 }
@@ -40,7 +42,7 @@ function decodeEntities(parent: ParentNode): void {
  */
 export function parseHtml(markup: string): Document {
   const document = parseDocument(markup, { xmlMode: true, decodeEntities: false });
-  if (hasHtmlSyntax(document)) {
+  if (hasHtmlSyntax(markup, document)) {
     return parseDocument(markup, { recognizeSelfClosing: true, lowerCaseAttributeNames: false });
   }
   decodeEntities(document);

@@ -35,7 +35,7 @@ export class AppDriver {
 
   async importFiles(files: string[] | InputFile[]): Promise<void> {
     await this.pickFiles(files);
-    await this.getButton('Done').click({ timeout: 600_000 });
+    await this.getButton('Done').click({ timeout: 120_000 });
   }
 
   async openBook(title?: string): Promise<void> {
