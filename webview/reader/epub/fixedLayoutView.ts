@@ -1,5 +1,6 @@
 import type { OffsetRange } from '@/books/text/extractText';
 
+import { publishSection } from '../text/renderedSections';
 import type { SectionView, Size, ViewLayout } from '../types';
 import type { Frame, FramePool } from './framePool';
 import { FrameView } from './frameView';
@@ -37,6 +38,7 @@ export class FixedLayoutView extends FrameView implements SectionView {
     this.resizeFrame(pageSize);
     iframe.style.transform = `scale(${box.fitPage(pageSize, layout)})`;
     frameDocument.documentElement.style.touchAction = box.element.style.touchAction;
+    publishSection(this.renderedSection);
   }
 
   getVisibleOffsets(): OffsetRange {

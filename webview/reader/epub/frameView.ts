@@ -1,6 +1,7 @@
 import type { ExtractedText } from '@/books/text/extractText';
 
 import { extractDomText } from '../text/domText';
+import { createMarkContainer, unpublishSection, type RenderedSection } from '../text/renderedSections';
 import type { Size } from '../types';
 import type { Frame, FramePool } from './framePool';
 import type { LoadedSection } from './sectionLoader';
@@ -16,6 +17,7 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
 export abstract class FrameView {
   readonly element: HTMLElement;
   protected readonly sectionText: ExtractedText<Node>;
+  protected readonly renderedSection: RenderedSection;
 
   constructor(
     protected readonly frame: Frame,
@@ -25,9 +27,16 @@ export abstract class FrameView {
     this.element = frame.box.element;
     frame.document.documentElement.replaceWith(section.root);
     this.sectionText = extractDomText(frame.document.body);
+    this.renderedSection = {
+      sectionIndex: section.sectionIndex,
+      runs: this.sectionText.runs,
+      document: frame.document,
+      markContainer: section.root.appendChild(createMarkContainer(frame.document)),
+    };
   }
 
   disposeView(): void {
+    unpublishSection(this.renderedSection);
     this.pool.releaseFrame(this.frame);
     this.section.releaseResources();
   }

@@ -3,6 +3,7 @@ import { findFloorIndex, getItemAt } from '@/utils/arrays';
 import { clampNumber } from '@/utils/numbers';
 
 import { createDomRange } from '../text/domText';
+import { publishSection } from '../text/renderedSections';
 import type { SectionView, ViewLayout } from '../types';
 import { FrameView } from './frameView';
 import { createLayoutCss, DEFAULT_CSS, getSideMargin } from './reflowStyles';
@@ -41,6 +42,7 @@ export class ReflowableView extends FrameView implements SectionView {
     this.pageStartOffsets.clear();
     this.spacer.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: 0; block-size: 1px; inline-size: ${this.pageCount * this.pageStride}px`;
     root.append(this.spacer);
+    publishSection(this.renderedSection);
   }
 
   showPage(pageIndex: number, dragOffset: number): void {

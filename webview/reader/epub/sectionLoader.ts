@@ -9,6 +9,7 @@ import { getBookPaths } from '@/books/storageLayout';
 import { readStoredFile } from '@/webview/shared/files';
 
 export interface LoadedSection {
+  readonly sectionIndex: number;
   /** A detached `<html>` element with its stylesheets inlined and its resources as blob URLs. */
   readonly root: HTMLElement;
   releaseResources(): void;
@@ -69,7 +70,7 @@ export class SectionLoader {
         }),
       );
     });
-    return { root: sectionDocument.documentElement, releaseResources: () => revokeUrls(urls) };
+    return { sectionIndex, root: sectionDocument.documentElement, releaseResources: () => revokeUrls(urls) };
   }
 
   disposeLoader(): void {

@@ -1,6 +1,7 @@
 import { ANCHOR_KEY_ATTRIBUTE, EXTERNAL_URL_ATTRIBUTE } from '@/books/epub/preparedContent';
 
 import type { LinkTarget } from '../protocol';
+import { interceptTap } from './tapInterceptors';
 
 const TAP_TOLERANCE_PX = 10;
 const MAX_TAP_DURATION_MS = 450;
@@ -46,7 +47,7 @@ function getPageX({ clientX, view }: PointerEvent): number {
 }
 
 function handleTap(event: PointerEvent, handlers: InputHandlers): void {
-  if (findLinkTarget(event) || findClosest(event, 'audio, video, summary')) return;
+  if (findLinkTarget(event) || findClosest(event, 'audio, video, summary') || interceptTap(event)) return;
   const fraction = getPageX(event) / innerWidth;
   if (fraction < 1 / 3) handlers.onTurn('left');
   else if (fraction > 2 / 3) handlers.onTurn('right');

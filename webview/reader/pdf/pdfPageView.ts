@@ -5,6 +5,12 @@ import { readTextContent } from '@/books/pdf/pdfText';
 import type { OffsetRange } from '@/books/text/extractText';
 
 import { SectionBox } from '../layout/sectionBox';
+import {
+  createMarkContainer,
+  publishSection,
+  unpublishSection,
+  type RenderedSection,
+} from '../text/renderedSections';
 import type { SectionView, ViewLayout } from '../types';
 
 /** WebKit on iOS rejects a canvas above 16,777,216 pixels, and three pages are rendered at a time. */
@@ -23,6 +29,7 @@ export class PdfPageView implements SectionView {
   private canvas: HTMLCanvasElement | null = null;
   private renderedScale = 0;
   private textLength = 0;
+  private renderedSection: RenderedSection | undefined;
   private textLayerRendering: Promise<void> | undefined;
 
   constructor(private readonly page: PDFPageProxy) {}
@@ -32,6 +39,7 @@ export class PdfPageView implements SectionView {
     this.box.content.style.setProperty('--scale-factor', String(scale));
     this.textLayerRendering ??= this.renderTextLayer(scale);
     await Promise.all([this.renderCanvas(scale), this.textLayerRendering]);
+    if (this.renderedSection) publishSection(this.renderedSection);
   }
 
   getVisibleOffsets(): OffsetRange {
@@ -39,6 +47,7 @@ export class PdfPageView implements SectionView {
   }
 
   disposeView(): void {
+    if (this.renderedSection) unpublishSection(this.renderedSection);
     releaseCanvas(this.canvas);
     this.element.remove();
     this.page.cleanup();
@@ -67,12 +76,23 @@ export class PdfPageView implements SectionView {
   private async renderTextLayer(scale: number): Promise<void> {
     const textContent = await readTextContent(this.page);
     const container = Object.assign(document.createElement('div'), { className: 'pdf-text' });
-    await new TextLayer({
+    const textLayer = new TextLayer({
       textContentSource: textContent,
       container,
       viewport: this.page.getViewport({ scale }),
-    }).render();
+    });
+    await textLayer.render();
     this.box.content.append(container);
-    this.textLength = buildPageText(textContent.items.filter((item) => 'str' in item)).text.length;
+    const { text, runs } = buildPageText(textContent.items.filter((item) => 'str' in item));
+    this.textLength = text.length;
+    this.renderedSection = {
+      sectionIndex: this.page.pageNumber - 1,
+      runs: runs.flatMap((run) => {
+        const source = textLayer.textDivs[run.source]?.firstChild;
+        return source ? [{ ...run, source }] : [];
+      }),
+      document,
+      markContainer: this.box.content.insertBefore(createMarkContainer(document), container),
+    };
   }
 }
