@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { TranslationKey } from '@/services/i18n';
 import type { StackParamList, TabParamList } from '@/services/navigation';
+import type { ReaderBarItem, ReaderMenuAction } from '@/services/reading/contributions';
 import { logError } from '@/utils/logging';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -29,6 +30,16 @@ export interface FeatureDescriptor {
   screens?: ScreenDefinition[];
   /** Mounted permanently, above the navigator and below the overlays. */
   rootLayers?: ComponentType[];
+  /** Icon buttons at the end of the reader's top bar. */
+  readerTopBarItems?: ReaderBarItem[];
+  /** Toolbar buttons in the reader's bottom bar. */
+  readerToolbarItems?: ReaderBarItem[];
+  /** Rows of the reader's overflow menu. */
+  readerMenuActions?: ReaderMenuAction[];
+  /** Drawn over the page while a book is displayed. Their parent has the bounds of the WebView. */
+  readerOverlays?: ComponentType[];
+  /** Stacked below the page, which shrinks to make room. Each renders null while it is inactive. */
+  readerDockedBars?: ComponentType[];
   /** Run once, after the first screen is displayed. */
   startupTasks?: (() => void | Promise<void>)[];
 }

@@ -21,6 +21,10 @@ export function updateReaderState(changes: Partial<ReaderState>): void {
   useReaderState.setState(changes);
 }
 
+export function hideBars(): void {
+  updateReaderState({ areBarsVisible: false });
+}
+
 export function toggleBars(): void {
   useReaderState.setState(({ areBarsVisible }) => ({ areBarsVisible: !areBarsVisible }));
 }

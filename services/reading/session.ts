@@ -19,6 +19,8 @@ export interface ReaderSession {
   /** Null until a page is displayed. */
   readonly report: LocationReport | null;
   readonly progress: number;
+  /** The position before the latest jump, which the reader offers to return to. */
+  readonly returnPosition?: TextPosition | undefined;
 }
 
 export const useReaderSession = create<{ session: ReaderSession | null }>(() => ({ session: null }));

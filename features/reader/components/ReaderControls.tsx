@@ -8,7 +8,6 @@ import { logError } from '@/utils/logging';
 
 import { readerPage } from '../services/webSurface';
 import { useReaderState } from '../store';
-import { BottomBar } from './BottomBar';
 import { ExternalLinkDialog } from './ExternalLinkDialog';
 import { ReaderFailure, ReaderLoading } from './ReaderStatus';
 import { TopBar } from './TopBar';
@@ -29,12 +28,7 @@ export function ReaderControls() {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {status === 'loading' && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
-      {status === 'ready' && areBarsVisible && (
-        <>
-          <TopBar />
-          <BottomBar />
-        </>
-      )}
+      {status === 'ready' && areBarsVisible && <TopBar />}
       <ExternalLinkDialog />
     </>
   );

@@ -7,10 +7,13 @@ import { layerStyles } from '@/components/layerStyles';
 import { PageWebView } from '@/components/PageWebView';
 import { ThemedView } from '@/components/theme';
 import { useReadingPrefs } from '@/services/reading/readingPrefs';
+import { useReaderSession } from '@/services/reading/session';
 
 import { useReadingTheme } from '../hooks/useReadingTheme';
 import { readerConnection } from '../services/webSurface';
 import { updateReaderState, useReaderState } from '../store';
+import { BottomBar } from './BottomBar';
+import { ContributedViews } from './Contributions';
 import { NativePdfSurface } from './NativePdfSurface';
 import { PositionLine } from './PositionLine';
 import { ReaderControls } from './ReaderControls';
@@ -21,6 +24,8 @@ export function ReaderLayer() {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useReaderState((state) => state.isFocused);
+  const areBarsVisible = useReaderState((state) => state.areBarsVisible);
+  const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const { name: themeName, colors, interfaceTheme } = useReadingTheme();
   const { fontSize, zoom } = useReadingPrefs();
 
@@ -41,20 +46,25 @@ export function ReaderLayer() {
       className="absolute inset-0 bg-background"
       style={!isFocused && layerStyles.hidden}
     >
-      <View
-        className="flex-1"
-        style={{
-          marginTop: Math.max(top, MIN_TOP_MARGIN),
-          marginRight: right,
-          marginBottom: bottom,
-          marginLeft: left,
-        }}
-      >
-        <View collapsable={false} className="flex-1">
-          <PageWebView connection={readerConnection} accessibilityLabel={t('reader.page')} />
-          <NativePdfSurface />
+      <View collapsable={false} className="flex-1">
+        <View
+          className="flex-1"
+          style={{ marginTop: Math.max(top, MIN_TOP_MARGIN), marginRight: right, marginLeft: left }}
+        >
+          <View collapsable={false} className="flex-1">
+            <PageWebView connection={readerConnection} accessibilityLabel={t('reader.page')} />
+            <NativePdfSurface />
+            {isBookDisplayed && <ContributedViews extensionPoint="readerOverlays" />}
+          </View>
+          <PositionLine />
         </View>
-        <PositionLine />
+        {isBookDisplayed && areBarsVisible && <BottomBar />}
+      </View>
+      <View
+        className={areBarsVisible ? 'bg-surface' : 'bg-background'}
+        style={{ paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+      >
+        {isBookDisplayed && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
       {isFocused && <ReaderControls />}
     </ThemedView>

@@ -8,6 +8,8 @@ import { navigation } from '@/services/navigation';
 import { useReaderSession } from '@/services/reading/session';
 
 import { usePositionLabels } from '../hooks/usePositionLabels';
+import { BarItems } from './Contributions';
+import { OverflowMenu } from './OverflowMenu';
 
 export function TopBar() {
   const { t } = useTranslation();
@@ -19,9 +21,9 @@ export function TopBar() {
       className="absolute inset-x-0 top-0 border-b border-divider bg-surface"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+      <View className="min-h-14 flex-row items-center px-1.5">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-        <View className="mr-11 flex-1">
+        <View className="flex-1">
           <Text role="heading" variant="item-title" numberOfLines={1} className="text-center">
             {title}
           </Text>
@@ -31,6 +33,8 @@ export function TopBar() {
             </Text>
           ) : null}
         </View>
+        <BarItems extensionPoint="readerTopBarItems" />
+        <OverflowMenu />
       </View>
     </View>
   );
