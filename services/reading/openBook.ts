@@ -7,6 +7,7 @@ import { navigation } from '@/services/navigation';
 import { logError } from '@/utils/logging';
 
 import { flushProgress } from './progress';
+import { activateBookPrefs } from './readingPrefs';
 import { updateSession, useReaderSession } from './session';
 
 let nextSessionId = 0;
@@ -20,6 +21,7 @@ export async function loadSavedPosition(book: Book): Promise<TextPosition> {
 /** Shows `book` in the reader at `targetPosition`, or at its saved location. */
 export function openBook(book: Book, targetPosition?: TextPosition): void {
   const id = nextSessionId++;
+  activateBookPrefs(book.id);
   Promise.all([loadManifest(book), targetPosition ?? loadSavedPosition(book), flushProgress()]).then(
     ([manifest, position]) => updateSession(id, { manifest, position }),
     (error: unknown) => {
