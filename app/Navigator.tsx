@@ -18,7 +18,14 @@ function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={SCREEN_OPTIONS}
-      tabBar={({ state }) => <TabBar tabs={tabs} activeIndex={state.index} onSelect={openTab} />}
+      tabBar={({ state }) => (
+        <>
+          {listContributions('tabBarAccessories').map((Accessory, index) => (
+            <Accessory key={index} />
+          ))}
+          <TabBar tabs={tabs} activeIndex={state.index} onSelect={openTab} />
+        </>
+      )}
     >
       {tabs.map(({ name, Screen }) => (
         <Tabs.Screen key={name} name={name} component={Screen} />

@@ -2,12 +2,14 @@ import { discoverFeature } from '@/features/discover';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
 import { readerFeature } from '@/features/reader';
+import { settingsFeature } from '@/features/settings';
 import type { FeatureDescriptor } from '@/services/features';
 
 export const features: readonly FeatureDescriptor[] = [
   // This order is the order of tabs, root layers and every other contribution.
   libraryFeature,
   discoverFeature,
+  settingsFeature,
   readerFeature,
   importFeature,
 ];

@@ -15,6 +15,7 @@ import { WebView } from './WebView';
 
 export function createPhoneDevice(): Device {
   return {
+    analytics: null,
     archives,
     backButton,
     filePicker,

@@ -2,6 +2,7 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentType } from 'react';
 
 import type { TranslationKey } from '@/services/i18n';
+import type { LibraryExtensionPoints } from '@/services/library/extensionPoints';
 import type { StackParamList, TabParamList } from '@/services/navigation';
 import type { ReaderBarItem, ReaderMenuAction } from '@/services/reading/contributions';
 import { logError } from '@/utils/logging';
@@ -25,7 +26,7 @@ export interface ScreenDefinition {
 }
 
 /** What a feature contributes to the app. The host of each extension point renders the contributions. */
-export interface FeatureDescriptor {
+export interface FeatureDescriptor extends LibraryExtensionPoints {
   tabs?: TabDefinition[];
   screens?: ScreenDefinition[];
   /** Mounted permanently, above the navigator and below the overlays. */

@@ -3,6 +3,7 @@ import { createNavigationContainerRef, type NavigatorScreenParams } from '@react
 export type TabParamList = {
   Library: undefined;
   Discover: undefined;
+  Settings: undefined;
 };
 
 /** Every stack route. A feature navigates to another feature's screen by name, without importing it. */

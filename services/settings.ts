@@ -5,6 +5,7 @@ import { getDatabase } from '@/services/database';
 
 /** Each field falls back to its default when the stored value is missing or invalid. */
 export const appSettingsSchema = z.object({
+  analyticsEnabled: z.boolean().catch(true),
   /** Null follows the device language. */
   uiLanguage: z.enum(['en', 'fr', 'es', 'pt', 'ig', 'zh']).nullable().catch(null),
   /** Null follows the device color scheme. */

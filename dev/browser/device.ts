@@ -1,3 +1,4 @@
+import { createMemoryAnalytics } from '@/dev/shared/memoryAnalytics';
 import { haptics } from '@/platform/haptics';
 import { lifecycle } from '@/platform/lifecycle';
 import { localization } from '@/platform/localization';
@@ -13,6 +14,7 @@ import { createStorageAdapters } from './storage';
 export function createBrowserDevice(): Device {
   return {
     ...createStorageAdapters(),
+    analytics: createMemoryAnalytics(),
     backButton: createBackButton(),
     filePicker,
     haptics,

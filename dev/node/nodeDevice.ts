@@ -16,6 +16,7 @@ export function installNodeAdapters(rootDirectory: string): void {
   const files = createNodeFileStore(rootDirectory);
   installAdapters({
     files,
+    analytics: null,
     archives: createZipArchives(files, (storagePath) => openAsBlob(path.join(rootDirectory, storagePath))),
     sqlite: createNodeSqlite(path.join(rootDirectory, 'SQLite')),
     random: { createUuid: randomUUID },

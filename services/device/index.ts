@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Analytics } from './analytics';
 import type { Archives } from './archives';
 import type { FileStore } from './files';
 import type { Sqlite } from './sqlite';
@@ -8,6 +9,8 @@ import type { NativePdfViewProps, WebViewProps } from './views';
 
 /** Every capability that touches hardware or the outside world. An entry point supplies all of them. */
 export interface Device {
+  /** Null when no vendor is configured, so that nothing is recorded or sent. */
+  analytics: Analytics | null;
   archives: Archives;
   backButton: BackButton;
   filePicker: FilePicker;

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { SettingsGroup, SettingsRow } from '@/components/SettingsGroup';
+
+import { ThemePicker } from './ThemePicker';
+
+export function AppearanceGroup() {
+  const { t } = useTranslation();
+  return (
+    <SettingsGroup icon="color-palette-outline" title={t('settings.appearance')}>
+      <SettingsRow title={t('settings.theme')}>
+        <ThemePicker />
+      </SettingsRow>
+    </SettingsGroup>
+  );
+}

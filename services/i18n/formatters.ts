@@ -1,0 +1,58 @@
+import { i18n } from '.';
+
+const BYTE_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'] as const;
+
+function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+  let dateFormat: Intl.DateTimeFormat | undefined;
+  return (date: Date | number) => (dateFormat ??= new Intl.DateTimeFormat(language, options)).format(date);
+}
+
+function createFormatters(language: string) {
+  const t = i18n.getFixedT(language);
+  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+
+  /** Uses powers of 1000, as the storage settings of iOS and Android do. */
+  function formatBytes(byteCount: number): string {
+    let value = byteCount;
+    let unit: (typeof BYTE_UNITS)[number] = 'byte';
+    for (const largerUnit of BYTE_UNITS.slice(1)) {
+      if (Math.round(value) < 1000) break;
+      value /= 1000;
+      unit = largerUnit;
+    }
+    return t(`common.units.${unit}`, { value: numberFormat.format(value < 100 ? value : Math.round(value)) });
+  }
+
+  /** Rounds down to whole minutes: `0 min`, `45 min`, `2 h`, `2 h 5 min`. */
+  function formatDuration(totalSeconds: number): string {
+    const hours = Math.floor(totalSeconds / 3600);
+    const minutes = Math.floor(totalSeconds / 60) % 60;
+    if (hours === 0) return t('common.duration.minutes', { minutes });
+    if (minutes === 0) return t('common.duration.hours', { hours });
+    return t('common.duration.hoursAndMinutes', { hours, minutes });
+  }
+
+  return {
+    formatBytes,
+    formatDuration,
+    /** Keeps at most one decimal. */
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** Rounds down, so that 100% means complete. */
+    formatPercent: (fraction: number) => percentFormat.format(Math.floor(fraction * 100 + 1e-9) / 100),
+    formatDate: createDateFormatter(language, { year: 'numeric', month: 'short', day: 'numeric' }),
+    formatMonthDay: createDateFormatter(language, { month: 'short', day: 'numeric' }),
+    formatWeekday: createDateFormatter(language, { weekday: 'short' }),
+    formatTime: createDateFormatter(language, { hour: 'numeric', minute: '2-digit' }),
+  };
+}
+
+/** Constructing an Intl formatter is a native call on Hermes, so instances are shared. */
+const formattersByLanguage = new Map<string, ReturnType<typeof createFormatters>>();
+
+/** For code outside React. Components call `useFormatters`, which follows a language change. */
+export function getFormatters(language = i18n.language) {
+  const formatters = formattersByLanguage.get(language) ?? createFormatters(language);
+  formattersByLanguage.set(language, formatters);
+  return formatters;
+}
