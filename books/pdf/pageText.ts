@@ -1,61 +1,106 @@
+import type { OffsetRange } from '@/books/text/extractText';
 import { TextBuilder, type TextRun } from '@/books/text/textBuilder';
-import type { SectionText } from '@/books/text/types';
+import type { SectionText, TextSpan } from '@/books/text/types';
 
-/** The fields of a pdf.js text item that determine the text layer. */
-export interface PdfTextItem {
-  readonly str: string;
-  readonly hasEOL: boolean;
-  /** The text matrix. Elements 4 and 5 are the baseline origin, with y increasing upwards. */
-  readonly transform: readonly number[];
-  readonly width: number;
-  readonly height: number;
+import { selectLineJoin, UNSPACED_CHARACTER } from './lineJoins';
+import { groupParagraphs } from './paragraphs';
+import { groupLines, type LineItem, type PdfTextItem, type TextLine } from './textLines';
+
+/** The text offsets of one printed line that is not part of a heading. */
+export interface LineRange extends OffsetRange {
+  readonly baseline: number;
+  readonly isWholeParagraph: boolean;
 }
 
 export interface PageText extends SectionText {
   /** The source of a run is an index into the items, which is also the index of its text layer element. */
   readonly runs: readonly TextRun<number>[];
+  readonly lineRanges: readonly LineRange[];
 }
 
-interface Line {
-  items: [itemIndex: number, item: PdfTextItem][];
-  left: number;
-  baseline: number;
-  height: number;
+const SPACE_IN_UNSPACED_TEXT = new RegExp(
+  `${UNSPACED_CHARACTER.source} +(?=${UNSPACED_CHARACTER.source})`,
+  'gu',
+);
+const MIN_LETTER_SPACE_COUNT = 3;
+const MIN_LETTER_SPACE_RATIO = 0.2;
+const NOTE_REFERENCE = /^(\d{1,3}|[*†‡]+)$/;
+/** Excludes a variable or a unit, whose superscript is an exponent. */
+const NOTE_REFERENCE_CONTEXT = /(\p{L}{3}|[.,;:!?"”’»。，])$/u;
+const MIN_SUPERSCRIPT_RISE_EM = 0.2;
+
+/** pdf.js reports the gaps in widely set or OCR-recognized Chinese and Japanese text as spaces. */
+function isLetterSpaced({ text }: TextLine): boolean {
+  const spaceCount = text.match(SPACE_IN_UNSPACED_TEXT)?.length ?? 0;
+  return spaceCount >= Math.max(MIN_LETTER_SPACE_COUNT, text.length * MIN_LETTER_SPACE_RATIO);
 }
 
-function groupLines(items: readonly PdfTextItem[]): Line[] {
-  const lines: Line[] = [];
-  let line: Line | null = null;
-  for (const [itemIndex, item] of items.entries()) {
-    if (!line && item.str.trim() !== '') {
-      line = { items: [], left: item.transform[4] ?? 0, baseline: item.transform[5] ?? 0, height: 0 };
-      lines.push(line);
+function isNoteReference(item: LineItem, line: TextLine): boolean {
+  return (
+    item.baseline - line.baseline > line.fontSize * MIN_SUPERSCRIPT_RISE_EM &&
+    item.fontSize < line.fontSize &&
+    NOTE_REFERENCE.test(item.text) &&
+    NOTE_REFERENCE_CONTEXT.test(line.items[line.items.indexOf(item) - 1]?.text ?? '')
+  );
+}
+
+/** Appends the words of `line` and returns the spans of its note references. */
+function appendLine(builder: TextBuilder<number>, line: TextLine, isDehyphenated: boolean): TextSpan[] {
+  const hasLetterSpaces = isLetterSpaced(line);
+  const spans: TextSpan[] = [];
+  let previousWord = '';
+  let hasPendingSpace = false;
+  for (const item of line.items) {
+    const text = isDehyphenated && item === line.items.at(-1) ? item.text.trimEnd().slice(0, -1) : item.text;
+    for (const { 0: token, index } of text.matchAll(hasLetterSpaces ? /\s+|\S+/g : /\s+|\S(?:.*\S)?/g)) {
+      if (token.trim() === '') {
+        hasPendingSpace = previousWord !== '';
+        continue;
+      }
+      const isLetterSpace = hasLetterSpaces && UNSPACED_CHARACTER.test(previousWord + token);
+      if (hasPendingSpace && !isLetterSpace) builder.appendSpace();
+      builder.appendText(item.itemIndex, token, index);
+      previousWord = token;
+      hasPendingSpace = false;
     }
-    if (line) {
-      line.items.push([itemIndex, item]);
-      line.height = Math.max(line.height, item.height);
-    }
-    if (item.hasEOL) line = null;
+    const end = builder.text.length;
+    if (isNoteReference(item, line)) spans.push({ kind: 'marker', start: end - text.length, end });
   }
-  return lines;
+  return spans;
 }
 
-function startsParagraph(previous: Line, line: Line): boolean {
-  const isIndented = line.left - previous.left > line.height * 0.8;
-  const hasGap = Math.abs(previous.baseline - line.baseline) > line.height * 1.8;
-  const hasOtherFontSize = Math.abs(previous.height - line.height) > line.height * 0.2;
-  return isIndented || hasGap || hasOtherFontSize;
+function getRangeFromRun(builder: TextBuilder<number>, runIndex: number): OffsetRange {
+  return { start: builder.runs[runIndex]?.textOffset ?? builder.text.length, end: builder.text.length };
 }
 
-/** Builds the text layer of one page. The converter and the reader page both use it, so offsets agree. */
+/**
+ * Builds the text layer of one page. The converter and the reader page both use it, and the text depends
+ * on no other page, so their offsets agree.
+ */
 export function buildPageText(items: readonly PdfTextItem[]): PageText {
   const builder = new TextBuilder<number>();
-  let previous: Line | null = null;
-  for (const line of groupLines(items)) {
-    if (previous && startsParagraph(previous, line)) builder.endBlock();
-    else builder.appendSpace();
-    for (const [itemIndex, item] of line.items) builder.appendText(itemIndex, item.str);
-    previous = line;
+  const spans: TextSpan[] = [];
+  const lineRanges: LineRange[] = [];
+  const pageLines = groupLines(items);
+  for (const { kind, lines } of groupParagraphs(pageLines)) {
+    const paragraphRunIndex = builder.runs.length;
+    for (const [lineIndex, line] of lines.entries()) {
+      const nextLine = lines[lineIndex + 1];
+      const join = nextLine && selectLineJoin(line, nextLine, pageLines);
+      const lineRunIndex = builder.runs.length;
+      spans.push(...appendLine(builder, line, join === 'dehyphenate'));
+      if (join === 'space') builder.appendSpace();
+      if (kind === 'heading') continue;
+      const isWholeParagraph = lines.length === 1;
+      lineRanges.push({
+        ...getRangeFromRun(builder, lineRunIndex),
+        baseline: line.baseline,
+        isWholeParagraph,
+      });
+    }
+    if (kind !== 'body') spans.push({ kind, ...getRangeFromRun(builder, paragraphRunIndex) });
+    builder.endBlock();
   }
-  return { text: builder.text, spans: [], runs: builder.runs };
+  spans.sort((first, second) => first.start - second.start);
+  return { text: builder.text, spans, runs: builder.runs, lineRanges };
 }

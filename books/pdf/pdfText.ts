@@ -2,10 +2,14 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
 import { containsLetter } from '@/books/text/characters';
 import type { SectionText } from '@/books/text/types';
+import { clampNumber } from '@/utils/numbers';
 
-import { buildPageText } from './pageText';
+import { buildPageText, type PageText } from './pageText';
+import { markRunningHeaders } from './runningHeaders';
 
 export const PAGES_PER_CHUNK = 20;
+/** Running headers are detected by comparing at least this many pages. */
+const MIN_COMPARED_PAGE_COUNT = 6;
 const SAMPLE_PAGE_COUNT = 12;
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
@@ -23,19 +27,24 @@ export async function readTextContent(page: PDFPageProxy): Promise<TextContent> 
 }
 
 /** A page that pdf.js cannot parse has no text, so that one damaged page does not fail the book. */
-async function readPageText(pdf: PDFDocumentProxy, pageIndex: number): Promise<SectionText> {
+async function readPageText(pdf: PDFDocumentProxy, pageIndex: number): Promise<PageText> {
   const content = await pdf
     .getPage(pageIndex + 1)
     .then(readTextContent)
     .catch(() => null);
-  const { text, spans } = buildPageText(content?.items.filter((item) => 'str' in item) ?? []);
-  return { text, spans };
+  return buildPageText(content?.items.filter((item) => 'str' in item) ?? []);
 }
 
 export async function readTextChunk(pdf: PDFDocumentProxy, chunkIndex: number): Promise<SectionText[]> {
   const startIndex = chunkIndex * PAGES_PER_CHUNK;
-  const pageCount = Math.min(PAGES_PER_CHUNK, pdf.numPages - startIndex);
-  return Promise.all(Array.from({ length: pageCount }, (_, index) => readPageText(pdf, startIndex + index)));
+  const endIndex = Math.min(startIndex + PAGES_PER_CHUNK, pdf.numPages);
+  const firstComparedIndex = clampNumber(endIndex - MIN_COMPARED_PAGE_COUNT, 0, startIndex);
+  const pages = await Promise.all(
+    Array.from({ length: endIndex - firstComparedIndex }, (_, index) =>
+      readPageText(pdf, firstComparedIndex + index),
+    ),
+  );
+  return markRunningHeaders(pages).slice(startIndex - firstComparedIndex);
 }
 
 /** Checks evenly spaced pages. Preparation reads every page and corrects a false negative. */

@@ -22,8 +22,9 @@ export class TextBuilder<Source> {
   readonly runs: TextRun<Source>[] = [];
   private pendingSeparator = '';
 
-  appendText(source: Source, content: string): void {
-    let sourceOffset = 0;
+  /** `contentOffset` is the offset of `content` in `source`. */
+  appendText(source: Source, content: string, contentOffset = 0): void {
+    let sourceOffset = contentOffset;
     // `split` with a capture group alternates between text and whitespace.
     content.split(COLLAPSIBLE_WHITESPACE).forEach((part, partIndex) => {
       if (partIndex % 2 === 1) this.appendSpace();
