@@ -19,6 +19,8 @@ const HEADING_SIZE_RATIO = 1.15;
 const NOTE_SIZE_RATIO = 0.92;
 const MAX_HEADING_LENGTH = 200;
 const FONT_SIZE_TOLERANCE = 0.12;
+/** OCR estimates a different font size for each line of one sentence. */
+const MID_SENTENCE_FONT_SIZE_TOLERANCE = 0.3;
 const DEFAULT_LINE_SPACING_EM = 1.2;
 const MAX_LINE_SPACING_EM = 2.5;
 const PARAGRAPH_GAP_RATIO = 1.25;
@@ -42,8 +44,8 @@ function measureLineSpacing(lines: readonly TextLine[]): number {
   return spacings[Math.floor(spacings.length / 4)] ?? DEFAULT_LINE_SPACING_EM;
 }
 
-function hasSameFontSize(first: TextLine, second: TextLine): boolean {
-  return Math.abs(first.fontSize - second.fontSize) <= first.fontSize * FONT_SIZE_TOLERANCE;
+function hasSameFontSize(first: TextLine, second: TextLine, tolerance = FONT_SIZE_TOLERANCE): boolean {
+  return Math.abs(first.fontSize - second.fontSize) <= first.fontSize * tolerance;
 }
 
 /** Uses the second longest of the nearby lines, because the longest may be a header that spans columns. */
@@ -77,7 +79,8 @@ function endsParagraph({ lines, bodyFontSize, lineSpacing }: PageMetrics, lineIn
 
   const isSentenceEnd = SENTENCE_END.test(line.text);
   // The first line may be a running header above a sentence that continues from the previous page.
-  if (lineIndex > 0 && !isSentenceEnd && startsWithLowercase(nextLine.text)) return false;
+  if (lineIndex > 0 && !isSentenceEnd && startsWithLowercase(nextLine.text))
+    return !hasSameFontSize(line, nextLine, MID_SENTENCE_FONT_SIZE_TOLERANCE);
   if (!hasSameFontSize(line, nextLine)) return true;
   if (line.fontSize >= bodyFontSize * HEADING_SIZE_RATIO) return false;
 
