@@ -23,6 +23,7 @@ const PROTOCOL_FILES = ['./shared/protocol.ts', './converter/protocol.ts', './re
 
 const NATIVE_MODULES = [
   '@react-native-documents/picker',
+  'onnxruntime-react-native',
   ...'alternate-app-icons audio brightness camera crypto device document-picker file-system haptics image-picker keep-awake localization network notifications secure-store sharing speech sqlite'
     .split(' ')
     .map((name) => `expo-${name}`),

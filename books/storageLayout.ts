@@ -5,11 +5,14 @@ export const BOOKS_ROOT = 'books';
 export const STAGING_ROOT = 'staging';
 export const CACHE_ROOT = 'cache';
 export const RUNTIME_ROOT = 'runtime';
+export const DOWNLOADS_ROOT = 'downloads';
+/** Installed voices and translation models. */
+export const MODELS_ROOT = 'models';
 export const PREPARED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/prepared`;
 export const UNPACKED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/unpacked`;
 
 /** Top-level directories whose content can be rebuilt or downloaded again. They stay out of iCloud backups. */
-export const DERIVED_DATA_ROOTS = [CACHE_ROOT, RUNTIME_ROOT, STAGING_ROOT];
+export const DERIVED_DATA_ROOTS = [CACHE_ROOT, DOWNLOADS_ROOT, MODELS_ROOT, RUNTIME_ROOT, STAGING_ROOT];
 
 /** Returns the paths of one book's files, relative to the storage root. */
 export function getBookPaths(bookId: string) {

@@ -8,6 +8,7 @@ async function buildWorkers(): Promise<void> {
     entryPoints: {
       // A service worker controls only its own directory and below, so this one is at the root.
       'file-server': 'dev/browser/workers/fileServer.ts',
+      'generated/inference': 'dev/browser/workers/inference.ts',
       'generated/sqlite': 'dev/browser/workers/sqlite.ts',
       'generated/storage': 'dev/browser/workers/storage.ts',
     },
@@ -17,6 +18,10 @@ async function buildWorkers(): Promise<void> {
     format: 'esm',
     logLevel: 'error',
   });
+  await copyFile(
+    require.resolve('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
+    'dev/public/generated/onnxruntime.wasm',
+  );
   await copyFile(
     require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
     'dev/public/generated/sqlite3.wasm',

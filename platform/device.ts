@@ -2,12 +2,15 @@ import type { Device } from '@/services/device';
 
 import { archives } from './archives';
 import { backButton } from './backButton';
+import { downloader } from './downloader';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
+import { inference } from './inference';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { NativePdfView } from './NativePdfView';
+import { network } from './network';
 import { random } from './random';
 import { sqlite } from './sqlite';
 import { wakeLock } from './wakeLock';
@@ -18,12 +21,15 @@ export function createPhoneDevice(): Device {
     analytics: null,
     archives,
     backButton,
+    downloader,
     filePicker,
     files,
     haptics,
+    inference,
     lifecycle,
     localization,
     NativePdfView,
+    network,
     random,
     sqlite,
     wakeLock,

@@ -1,7 +1,9 @@
 import { createMemoryAnalytics } from '@/dev/shared/memoryAnalytics';
+import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { haptics } from '@/platform/haptics';
 import { lifecycle } from '@/platform/lifecycle';
 import { localization } from '@/platform/localization';
+import { network } from '@/platform/network';
 import { random } from '@/platform/random';
 import { wakeLock } from '@/platform/wakeLock';
 import type { Device } from '@/services/device';
@@ -9,6 +11,7 @@ import type { Device } from '@/services/device';
 import { createBackButton } from './backButton';
 import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
+import { inference } from './inference';
 import { createStorageAdapters } from './storage';
 
 export function createBrowserDevice(): Device {
@@ -16,11 +19,14 @@ export function createBrowserDevice(): Device {
     ...createStorageAdapters(),
     analytics: createMemoryAnalytics(),
     backButton: createBackButton(),
+    downloader: fetchDownloader,
     filePicker,
     haptics,
+    inference,
     lifecycle,
     localization,
     NativePdfView: null,
+    network,
     random,
     wakeLock,
     WebView: IframeWebView,

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 
+import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { createZipArchives } from '@/dev/shared/zipArchives';
 import { installAdapters } from '@/services/device';
 
 import { connectNodeConverter } from './nodeConverter';
 import { createNodeFileStore } from './nodeFileStore';
+import { createNodeInference } from './nodeInference';
 import { createNodeSqlite } from './nodeSqlite';
 
 connectNodeConverter();
@@ -19,6 +21,9 @@ export function installNodeAdapters(rootDirectory: string): void {
     analytics: null,
     archives: createZipArchives(files, (storagePath) => openAsBlob(path.join(rootDirectory, storagePath))),
     sqlite: createNodeSqlite(path.join(rootDirectory, 'SQLite')),
+    downloader: fetchDownloader,
+    inference: createNodeInference(files),
+    network: { isOnline: async () => true, addListener: () => () => undefined },
     random: { createUuid: randomUUID },
     lifecycle: { isForeground: () => true, addListener: () => () => undefined },
   });

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Analytics } from './analytics';
 import type { Archives } from './archives';
 import type { FileStore } from './files';
+import type { Inference } from './inference';
+import type { Downloader, Network } from './network';
 import type { Sqlite } from './sqlite';
 import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
 import type { NativePdfViewProps, WebViewProps } from './views';
@@ -13,13 +15,16 @@ export interface Device {
   analytics: Analytics | null;
   archives: Archives;
   backButton: BackButton;
+  downloader: Downloader;
   filePicker: FilePicker;
   files: FileStore;
   haptics: Haptics;
+  inference: Inference;
   lifecycle: AppLifecycle;
   localization: Localization;
   /** Null on a device without a native PDF renderer, where pdf.js renders every PDF. */
   NativePdfView: ComponentType<NativePdfViewProps> | null;
+  network: Network;
   random: Random;
   sqlite: Sqlite;
   wakeLock: WakeLock;

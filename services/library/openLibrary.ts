@@ -1,4 +1,5 @@
 import { openLibraryDatabase } from '@/services/database';
+import { loadInterruptedDownloads } from '@/services/downloads';
 import { loadReadingPrefs } from '@/services/reading/readingPrefs';
 import { loadSettings } from '@/services/settings';
 
@@ -8,5 +9,11 @@ import { loadBooks } from './books';
 /** Migrates the database, recovers from an interrupted run, and loads the settings and the books. */
 export async function openLibrary(): Promise<void> {
   await openLibraryDatabase();
-  await Promise.all([loadSettings(), loadReadingPrefs(), loadBooks(), cleanUpStorage()]);
+  await Promise.all([
+    loadSettings(),
+    loadReadingPrefs(),
+    loadBooks(),
+    cleanUpStorage(),
+    loadInterruptedDownloads(),
+  ]);
 }

@@ -1,0 +1,11 @@
+import { createWasmSession } from '@/dev/shared/wasmSession';
+import type { FileStore } from '@/services/device/files';
+import type { Inference } from '@/services/device/inference';
+
+/** Uses the WebAssembly runtime, because the install script of onnxruntime-node downloads CUDA libraries. */
+export function createNodeInference(files: FileStore): Inference {
+  return {
+    createSession: async (model, options) =>
+      createWasmSession(await import('onnxruntime-web'), files, model, options),
+  };
+}

@@ -1,0 +1,33 @@
+interface TypedTensor<Type extends string, Data> {
+  readonly type: Type;
+  readonly data: Data;
+  readonly dims: readonly number[];
+}
+
+export type Float32Tensor = TypedTensor<'float32', Float32Array>;
+export type Int64Tensor = TypedTensor<'int64', BigInt64Array>;
+export type BoolTensor = TypedTensor<'bool', Uint8Array>;
+export type Tensor = Float32Tensor | Int64Tensor | BoolTensor;
+export type NamedTensors = Record<string, Tensor>;
+
+export interface InferenceSession {
+  readonly inputNames: readonly string[];
+  readonly outputNames: readonly string[];
+  /** Calls run one at a time, in order. `inputs` stay usable afterwards. */
+  runModel(inputs: NamedTensors): Promise<NamedTensors>;
+  /** Frees the model after the pending calls of `runModel`. */
+  releaseModel(): Promise<void>;
+}
+
+export interface SessionOptions {
+  /** The maximum number of threads of one `runModel` call. */
+  threadCount: number;
+  /** The names of the external data files that the model references. They are in the model's directory. */
+  externalDataNames?: readonly string[];
+}
+
+/** Runs ONNX models off the JavaScript thread. */
+export interface Inference {
+  /** `model` is a FileStore path, or the bytes of a small graph without external data. */
+  createSession(model: string | Uint8Array, options: SessionOptions): Promise<InferenceSession>;
+}
