@@ -4,10 +4,29 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { themeColors } from './constants/tokens';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ig from './locales/ig.json';
+import pt from './locales/pt.json';
+import zh from './locales/zh.json';
 
 const getImagePath = (name: string) => `./assets/generated/${name}.png`;
 
-const CAMERA_PERMISSION = 'Leafkeep uses the camera to scan the code when someone nearby shares a book.';
+const CAMERA_PERMISSION = en.permissions.camera;
+
+const NATIVE_LOCALES = Object.fromEntries(
+  Object.entries({ en, es, fr, ig, pt, 'zh-Hans': zh }).map(([languageTag, { permissions }]) => [
+    languageTag,
+    {
+      ios: {
+        NSCameraUsageDescription: permissions.camera,
+        NSLocalNetworkUsageDescription: permissions.localNetwork,
+        NSPhotoLibraryUsageDescription: permissions.photos,
+      },
+    },
+  ]),
+);
 
 const BOOK_MIME_TYPES = ['application/epub+zip', 'application/pdf'];
 
@@ -31,13 +50,13 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: getImagePath('icon'),
+  locales: NATIVE_LOCALES,
   ios: {
     bundleIdentifier: 'app.leafkeep.reader',
     buildNumber: '1',
     supportsTablet: true,
     infoPlist: {
-      NSLocalNetworkUsageDescription:
-        'Leafkeep uses the local network to send books to and receive books from a phone nearby.',
+      NSLocalNetworkUsageDescription: en.permissions.localNetwork,
     },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -83,13 +102,13 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Leafkeep uses the photo that you choose as the cover of a book.',
+        photosPermission: en.permissions.photos,
         // `false` would remove the camera permission from the whole app.
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(NATIVE_LOCALES) }],
     [
       'expo-notifications',
       {

@@ -1,11 +1,11 @@
 import './global.css';
-import '@/services/i18n';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { installAdapters, type Device } from '@/services/device';
 import { registerFeatures } from '@/services/features';
+import { synchronizeUiLanguage } from '@/services/i18n/uiLanguage';
 
 import { App } from './App';
 import { features } from './features';
@@ -14,6 +14,7 @@ import { features } from './features';
 export function startApp(device: Device): void {
   installAdapters(device);
   registerFeatures(features);
+  synchronizeUiLanguage();
   void preventAutoHideAsync();
   registerRootComponent(App);
 }

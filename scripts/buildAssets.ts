@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import JSZip from 'jszip';
 
+import { buildDisplayNames } from './buildDisplayNames';
 import { buildIcons } from './buildIcons';
 import { buildFontFiles } from './runtime/fonts';
 import { buildGuideFiles } from './runtime/guide';
@@ -33,4 +34,4 @@ async function buildRuntimeArchive(): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/runtime.json`, JSON.stringify({ hash }));
 }
 
-void Promise.all([buildRuntimeArchive(), buildIcons(OUTPUT_DIRECTORY)]);
+void Promise.all([buildRuntimeArchive(), buildIcons(OUTPUT_DIRECTORY), buildDisplayNames(OUTPUT_DIRECTORY)]);

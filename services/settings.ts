@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
+import { UI_LANGUAGES } from '@/constants/languages';
 import { getDatabase } from '@/services/database';
 
 /** Each field falls back to its default when the stored value is missing or invalid. */
 export const appSettingsSchema = z.object({
   analyticsEnabled: z.boolean().catch(true),
   /** Null follows the device language. */
-  uiLanguage: z.enum(['en', 'fr', 'es', 'pt', 'ig', 'zh']).nullable().catch(null),
+  uiLanguage: z.enum(UI_LANGUAGES).nullable().catch(null),
   /** Null follows the device color scheme. */
   uiTheme: z.enum(['light', 'dark', 'amoled']).nullable().catch(null),
 });

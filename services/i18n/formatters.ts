@@ -1,4 +1,5 @@
 import { i18n } from '.';
+import { getLanguageName } from './languageNames';
 
 const BYTE_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'] as const;
 
@@ -36,6 +37,7 @@ function createFormatters(language: string) {
   return {
     formatBytes,
     formatDuration,
+    formatLanguage: (tag: string) => getLanguageName(tag, language),
     /** Keeps at most one decimal. */
     formatNumber: (value: number) => numberFormat.format(value),
     /** Rounds down, so that 100% means complete. */
