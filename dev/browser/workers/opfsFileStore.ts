@@ -8,12 +8,21 @@ import { getBaseName, getParentPath } from '@/utils/paths';
 import { getFileUrl } from '../fileUrls';
 import { findHandle, getDirectoryHandle, getFileHandle, openFile } from './opfs';
 
+/** Unless its file handle stays referenced, `createSyncAccessHandle` can stay pending forever in Chromium. */
+const pendingFileHandles = new Set<FileSystemFileHandle>();
+
+async function openAccessHandle(path: string) {
+  const fileHandle = await getFileHandle(path, true);
+  pendingFileHandles.add(fileHandle);
+  return fileHandle.createSyncAccessHandle().finally(() => pendingFileHandles.delete(fileHandle));
+}
+
 async function writeChunks(
   path: string,
   chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
   append = false,
 ): Promise<void> {
-  const handle = await (await getFileHandle(path, true)).createSyncAccessHandle();
+  const handle = await openAccessHandle(path);
   try {
     let offset = handle.getSize();
     if (!append && offset > 0) {
