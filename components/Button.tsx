@@ -12,6 +12,7 @@ const VARIANTS = {
   secondary: { fillClass: 'bg-primary-container', color: 'primary' },
   text: { fillClass: '', color: 'primary' },
   destructive: { fillClass: 'bg-error', color: 'on-primary' },
+  'destructive-outline': { fillClass: 'border border-error', color: 'error' },
 } satisfies Record<string, { fillClass: string; color: ContentColor }>;
 
 export interface ButtonProps {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useFormatters } from '@/hooks/useFormatters';
 import { getAdapter } from '@/services/device';
 
 import { Icon, type IconName } from './Icon';
@@ -10,12 +11,14 @@ interface ChipProps {
   label: string;
   onPress(): void;
   icon?: IconName;
+  count?: number;
   /** Omit for a chip that performs an action instead of toggling. */
   isSelected?: boolean;
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected, accessibilityLabel }: ChipProps) {
+export function Chip({ label, onPress, icon, count, isSelected, accessibilityLabel }: ChipProps) {
+  const { formatNumber } = useFormatters();
   const color = isSelected ? 'on-primary' : 'secondary';
 
   function handlePress(): void {
@@ -29,15 +32,20 @@ export function Chip({ label, onPress, icon, isSelected, accessibilityLabel }: C
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={handlePress}
-      className="min-h-11 justify-center"
+      className="min-h-11 max-w-full justify-center"
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-primary' : 'bg-surface-variant'}`}
       >
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} className="shrink">
           {label}
         </Text>
+        {count !== undefined && (
+          <Text variant="caption" color={color}>
+            {formatNumber(count)}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -16,6 +16,8 @@ interface DialogProps {
   isDestructive?: boolean;
   onConfirm(): void;
   onClose(): void;
+  /** Replaces `onClose` for the scrim and the Back action, which can be triggered by accident. */
+  onDismiss?(): void;
   /** At most one input field. */
   children?: ReactNode;
 }
@@ -66,7 +68,7 @@ function DialogPanel({
 /** A confirmation or a single-field prompt that is open while it is mounted. */
 export function Dialog(props: DialogProps) {
   return (
-    <Overlay onClose={props.onClose} enterDurationMs={durationsMs.popoverEnter}>
+    <Overlay onClose={props.onDismiss ?? props.onClose} enterDurationMs={durationsMs.popoverEnter}>
       <DialogPanel {...props} />
     </Overlay>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { fixedColors } from '@/constants/tokens';
+import { durationsMs } from '@/constants/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 const ROW_CLASS = 'min-h-[52px] border-t border-divider px-4 py-2.5';
@@ -13,7 +13,7 @@ const ROW_CLASS = 'min-h-[52px] border-t border-divider px-4 py-2.5';
 interface SettingsGroupProps {
   icon: IconName;
   title: string;
-  /** SettingsRow, SettingsSwitchRow and SettingsValueRow elements. */
+  /** The rows that this module exports. */
   children: ReactNode;
 }
 
@@ -70,29 +70,51 @@ interface SettingsSwitchRowProps extends RowTextProps {
   disabled?: boolean;
 }
 
-export function SettingsSwitchRow({ value, onChange, disabled, ...textProps }: SettingsSwitchRowProps) {
-  const { colors } = useTheme();
+function SwitchIndicator({ isOn }: { isOn: boolean }) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? 20 : 0, { duration: durationsMs.popoverExit }) }],
+  }));
   return (
-    <View className="flex-row items-center border-t border-divider pr-4">
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        className="min-h-[52px] flex-1 flex-row items-center px-4 py-2.5"
-      >
-        <RowText {...textProps} />
-      </Touchable>
-      <Switch
-        aria-label={textProps.title}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        thumbColor={fixedColors.white}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-        ios_backgroundColor={colors.outline}
-      />
+    <View className={`h-7 w-12 justify-center rounded-full px-[3px] ${isOn ? 'bg-primary' : 'bg-outline'}`}>
+      <Animated.View style={thumbStyle}>
+        <View className="h-[22px] w-[22px] rounded-full bg-surface" />
+      </Animated.View>
+    </View>
+  );
+}
+
+/** The whole row is the switch, so that it is one touch target and one screen-reader element. */
+export function SettingsSwitchRow({ value, onChange, disabled, ...textProps }: SettingsSwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={textProps.title}
+      accessibilityHint={textProps.description}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`flex-row items-center gap-3 active:bg-surface-variant ${ROW_CLASS}`}
+    >
+      <RowText {...textProps} />
+      <SwitchIndicator isOn={value} />
+    </Touchable>
+  );
+}
+
+function RowValue({ value }: { value: string }) {
+  return (
+    <Text variant="item-title" color="secondary" className="max-w-[55%] text-right">
+      {value}
+    </Text>
+  );
+}
+
+/** A read-only row. */
+export function SettingsTextRow({ value, ...textProps }: RowTextProps & { value: string }) {
+  return (
+    <View accessible className={`flex-row items-center gap-2 ${ROW_CLASS}`}>
+      <RowText {...textProps} />
+      <RowValue value={value} />
     </View>
   );
 }
@@ -112,11 +134,7 @@ export function SettingsValueRow({ value, onPress, disabled, ...textProps }: Set
       className={`flex-row items-center gap-2 active:bg-surface-variant ${ROW_CLASS}`}
     >
       <RowText {...textProps} />
-      {value ? (
-        <Text variant="item-title" color="secondary" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {value ? <RowValue value={value} /> : null}
       <Icon name="chevron-forward" size={18} color="tertiary" />
     </Touchable>
   );

@@ -3,11 +3,13 @@ import { startApp } from '@/app/startApp';
 import { createBrowserDevice } from './browser/device';
 import { startFileServer } from './browser/storage';
 import { acquireTabLock } from './browser/tabLock';
+import { generateRequestedBooks } from './samples/fillLibrary';
 
 async function startBrowserApp(): Promise<void> {
   await acquireTabLock();
   const device = createBrowserDevice();
   await startFileServer();
+  await generateRequestedBooks(device);
   startApp(device);
 }
 

@@ -4,13 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const SCREEN_MARGIN = 16;
 const COLUMN_GAP = 12;
 const MIN_COVER_WIDTH = 104;
-const MIN_COLUMN_COUNT = 3;
+/** Above this font scale, three columns would leave only a few letters of each title. */
+const LARGE_FONT_SCALE = 1.4;
 
 /** Returns the metrics of a full-width cover grid whose cells center their cover. */
 export function useCoverGrid() {
   const { left, right } = useSafeAreaInsets();
   const listPadding = SCREEN_MARGIN - COLUMN_GAP / 2;
-  const listWidth = useWindowDimensions().width - left - right - listPadding * 2;
-  const columnCount = Math.max(Math.floor(listWidth / (MIN_COVER_WIDTH + COLUMN_GAP)), MIN_COLUMN_COUNT);
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = fontScale > LARGE_FONT_SCALE;
+  const minCellWidth = MIN_COVER_WIDTH * (isLargeText ? LARGE_FONT_SCALE : 1) + COLUMN_GAP;
+  const listWidth = width - left - right - listPadding * 2;
+  const columnCount = Math.max(Math.floor(listWidth / minCellWidth), isLargeText ? 2 : 3);
   return { columnCount, listPadding, coverWidth: Math.floor(listWidth / columnCount - COLUMN_GAP) };
 }

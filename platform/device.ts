@@ -6,6 +6,7 @@ import { downloader } from './downloader';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
 import { inference } from './inference';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
@@ -25,6 +26,7 @@ export function createPhoneDevice(): Device {
     filePicker,
     files,
     haptics,
+    imagePicker,
     inference,
     lifecycle,
     localization,

@@ -7,6 +7,7 @@ import { buildDisplayNames } from './buildDisplayNames';
 import { buildIcons } from './buildIcons';
 import { buildFontFiles } from './runtime/fonts';
 import { buildGuideFiles } from './runtime/guide';
+import { buildLicenseFiles } from './runtime/licenses';
 import { buildPageFiles } from './runtime/pages';
 import { buildPdfjsFiles } from './runtime/pdfjs';
 
@@ -20,6 +21,7 @@ async function buildRuntimeArchive(): Promise<void> {
     // Each builder returns file contents by archive path.
     buildFontFiles(),
     buildGuideFiles(),
+    buildLicenseFiles(),
     buildPageFiles(),
     buildPdfjsFiles(),
   ]);

@@ -28,11 +28,13 @@ function collectNames(type: 'language' | 'region', codes: string[], uiLanguage: 
 export async function buildDisplayNames(outputDirectory: string): Promise<void> {
   const twoLetterCodes = appendEachLetter(LETTERS);
   const candidateCodes = [...twoLetterCodes, ...appendEachLetter(twoLetterCodes)];
-  const languageCodes = Object.keys(collectNames('language', candidateCodes, 'en'));
+  const englishNames = collectNames('language', candidateCodes, 'en');
+  const languageCodes = Object.keys(englishNames);
   const regionCodes = [...twoLetterCodes.map((code) => code.toUpperCase()), ...NUMERIC_REGION_CODES];
   const selectableCodes = languageCodes
     .filter((code) => Intl.getCanonicalLocales(code)[0] === code)
-    .filter((code) => code.length === 2 || Intl.DateTimeFormat.supportedLocalesOf(code).length > 0);
+    .filter((code) => code.length === 2 || Intl.DateTimeFormat.supportedLocalesOf(code).length > 0)
+    .filter((code, _, codes) => code === codes.find((other) => englishNames[other] === englishNames[code]));
 
   const directory = `${outputDirectory}/displayNames`;
   await mkdir(directory, { recursive: true });

@@ -23,7 +23,6 @@ const englishTree = readLocale('en');
 const errors = [
   ...findUnusedKeys(englishTree, SOURCE_DIRECTORIES.flatMap(readSourceFiles).join('\n'))
     .filter((key) => !key.startsWith(NATIVE_KEY_PREFIX))
-    .filter((key) => !key.startsWith('common.'))
     .map((key) => `locales/en.json: unused key ${key}`),
   ...UI_LANGUAGES.flatMap((language) =>
     findTranslationErrors(englishTree, readLocale(language), language).map(

@@ -19,8 +19,13 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Logs a failed user action and returns the message to show for it. */
+export function describeActionError(error: unknown): string {
+  logError('User action', error);
+  return i18n.t(isStorageFullError(error) ? 'common.storageFull' : 'common.actionFailed');
+}
+
 /** Reports a failed user action that has no error state of its own. */
 export function showErrorToast(error: unknown): void {
-  logError('User action', error);
-  showToast({ message: i18n.t(isStorageFullError(error) ? 'common.storageFull' : 'common.actionFailed') });
+  showToast({ message: describeActionError(error) });
 }

@@ -1,6 +1,7 @@
 import { createMemoryAnalytics } from '@/dev/shared/memoryAnalytics';
 import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { haptics } from '@/platform/haptics';
+import { imagePicker } from '@/platform/imagePicker';
 import { lifecycle } from '@/platform/lifecycle';
 import { localization } from '@/platform/localization';
 import { network } from '@/platform/network';
@@ -22,6 +23,7 @@ export function createBrowserDevice(): Device {
     downloader: fetchDownloader,
     filePicker,
     haptics,
+    imagePicker,
     inference,
     lifecycle,
     localization,

@@ -1,4 +1,5 @@
 import type { FeatureDescriptor } from '@/services/features';
+import { finishPendingDeletions } from '@/services/library/deleteBooks';
 
 import { LibraryScreen } from './screens/LibraryScreen';
 
@@ -12,4 +13,5 @@ export const libraryFeature: FeatureDescriptor = {
       Screen: LibraryScreen,
     },
   ],
+  startupTasks: [finishPendingDeletions],
 };

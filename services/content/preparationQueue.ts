@@ -9,7 +9,7 @@ import { scheduleTask } from '@/services/scheduler';
 import { logError } from '@/utils/logging';
 
 import { loadManifest, loadTextChunk, prepareEpub } from './preparedFiles';
-import { evictUnpackedBooks } from './unpackedBooks';
+import { deleteAllUnpackedBooks, evictUnpackedBooks, recordUnpackedSize } from './unpackedBooks';
 
 const enqueueTask = pLimit(1);
 
@@ -30,6 +30,7 @@ async function prepareBook(bookId: string): Promise<void> {
   await runJournaled(bookId, () =>
     book.format === 'pdf' ? preparePdf(book) : scheduleTask('indexing', () => prepareEpub(book)),
   );
+  if (book.format === 'epub') await recordUnpackedSize(bookId);
   await getDatabase().runStatement(
     'INSERT OR REPLACE INTO preparedBooks (bookId, cacheVersion) SELECT id, ? FROM books WHERE id = ?',
     [CACHE_VERSION_NAME, bookId],
@@ -45,6 +46,11 @@ export function enqueuePreparation(bookId: string): void {
 /** Resolves once every book enqueued so far has been processed. */
 export function waitForPreparation(): Promise<void> {
   return enqueueTask(() => undefined);
+}
+
+/** Runs in the queue, so that it deletes no file that a preparation is reading. */
+export function clearUnpackedCache(): Promise<void> {
+  return enqueueTask(deleteAllUnpackedBooks);
 }
 
 /** Enqueues every book whose preparation was interrupted or used another cache version. */

@@ -1,12 +1,21 @@
 import { getBookPaths, UNPACKED_ROOT } from '@/books/storageLayout';
+import { getDatabase } from '@/services/database';
 import { getAdapter } from '@/services/device';
-import { useBookStore, type Book } from '@/services/library/books';
+import { findBook } from '@/services/library/books';
 import { createSingleFlight } from '@/utils/singleFlight';
 
 const MAX_UNPACKED_BYTES = 512 * 1024 * 1024;
 
 const runSingleFlight = createSingleFlight<void>();
-const directorySizesByBookId = new Map<string, number>();
+
+/** Stores the size of the unpacked directory of `bookId`. Has no effect before the book's row exists. */
+export async function recordUnpackedSize(bookId: string): Promise<void> {
+  const byteCount = await getAdapter('files').getSize(getBookPaths(bookId).unpackedDirectory);
+  await getDatabase().runStatement(
+    'INSERT OR REPLACE INTO unpackedBooks (bookId, byteCount) SELECT id, ? FROM books WHERE id = ?',
+    [byteCount, bookId],
+  );
+}
 
 /** Extracts the EPUB at `archivePath` into the cache of `bookId`, unless it is already there. */
 export function ensureArchiveExtracted(bookId: string, archivePath: string): Promise<void> {
@@ -17,13 +26,18 @@ export function ensureArchiveExtracted(bookId: string, archivePath: string): Pro
     if (await files.hasPath(archiveEntries)) return;
     await files.deletePath(archiveDirectory);
     await archives.extractEntries(archivePath, archiveDirectory);
+    if (findBook(bookId)) await recordUnpackedSize(bookId);
     await files.writeFile(`${archiveEntries}.part`, JSON.stringify(await archives.listEntries(archivePath)));
     await files.movePath(`${archiveEntries}.part`, archiveEntries);
   });
 }
 
-function getLastUseTime(book: Book): number {
-  return book.lastOpenedAt ?? 0;
+async function deleteUnpackedBook(bookId: string): Promise<void> {
+  const { unpackedDirectory, archiveEntries } = getBookPaths(bookId);
+  // The entry list marks a complete extraction, so it is deleted first.
+  await getAdapter('files').deletePath(archiveEntries);
+  await getAdapter('files').deletePath(unpackedDirectory);
+  await getDatabase().runStatement('DELETE FROM unpackedBooks WHERE bookId = ?', [bookId]);
 }
 
 /**
@@ -31,23 +45,20 @@ function getLastUseTime(book: Book): number {
  * read book always stays, because it may be open.
  */
 export async function evictUnpackedBooks(maxBytes = MAX_UNPACKED_BYTES): Promise<void> {
-  const files = getAdapter('files');
-  const unpackedIds = new Set((await files.listDirectory(UNPACKED_ROOT)).map(({ name }) => name));
-  const books = useBookStore.getState().books.filter(({ id }) => unpackedIds.has(id));
-  books.sort(
-    (first, second) => getLastUseTime(second) - getLastUseTime(first) || second.addedAt - first.addedAt,
+  const rows = await getDatabase().queryRows<{ bookId: string }>(
+    `SELECT bookId FROM (
+       SELECT bookId, row_number() OVER recency AS rowNumber, sum(byteCount) OVER recency AS totalBytes
+       FROM unpackedBooks JOIN books ON id = bookId
+       WINDOW recency AS (ORDER BY lastOpenedAt DESC, addedAt DESC, id)
+     ) WHERE rowNumber > 1 AND totalBytes > ?`,
+    [maxBytes],
   );
+  for (const { bookId } of rows) await deleteUnpackedBook(bookId);
+}
 
-  let totalBytes = 0;
-  for (const [index, { id }] of books.entries()) {
-    const { unpackedDirectory, archiveEntries } = getBookPaths(id);
-    const size = directorySizesByBookId.get(id) ?? (await files.getSize(unpackedDirectory));
-    directorySizesByBookId.set(id, size);
-    totalBytes += size;
-    if (index === 0 || totalBytes <= maxBytes) continue;
-    // The entry list marks a complete extraction, so it is deleted first.
-    await files.deletePath(archiveEntries);
-    await files.deletePath(unpackedDirectory);
-    directorySizesByBookId.delete(id);
+/** Call only while no book is open. A directory without a book belongs to a running import, and stays. */
+export async function deleteAllUnpackedBooks(): Promise<void> {
+  for (const { name } of await getAdapter('files').listDirectory(UNPACKED_ROOT)) {
+    if (findBook(name)) await deleteUnpackedBook(name);
   }
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Analytics } from './analytics';
 import type { Archives } from './archives';
 import type { FileStore } from './files';
+import type { ImagePicker } from './imagePicker';
 import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
 import type { Sqlite } from './sqlite';
@@ -19,6 +20,7 @@ export interface Device {
   filePicker: FilePicker;
   files: FileStore;
   haptics: Haptics;
+  imagePicker: ImagePicker;
   inference: Inference;
   lifecycle: AppLifecycle;
   localization: Localization;

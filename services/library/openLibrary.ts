@@ -5,6 +5,7 @@ import { loadSettings } from '@/services/settings';
 
 import { cleanUpStorage } from './bookFiles';
 import { loadBooks } from './books';
+import { loadCollections } from './collections';
 
 /** Migrates the database, recovers from an interrupted run, and loads the settings and the books. */
 export async function openLibrary(): Promise<void> {
@@ -13,6 +14,7 @@ export async function openLibrary(): Promise<void> {
     loadSettings(),
     loadReadingPrefs(),
     loadBooks(),
+    loadCollections(),
     cleanUpStorage(),
     loadInterruptedDownloads(),
   ]);

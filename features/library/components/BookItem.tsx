@@ -1,76 +1,161 @@
 import { useTranslation } from 'react-i18next';
-import { View, type PressableProps } from 'react-native';
+import { Keyboard, View, type PressableProps } from 'react-native';
 
-import { BookCover } from '@/components/Cover';
+import { BookCover, COVER_ASPECT_RATIO } from '@/components/Cover';
 import { CoverCaption } from '@/components/CoverCaption';
 import { FormatBadge } from '@/components/FormatBadge';
+import { Icon } from '@/components/Icon';
+import { CheckMark } from '@/components/OptionRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { shadows } from '@/constants/tokens';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getAdapter } from '@/services/device';
 import type { Book } from '@/services/library/books';
 import { openBook } from '@/services/reading/openBook';
 
-function BookButton({ book, ...pressableProps }: PressableProps & { book: Book }) {
+import { openBookDetails, toggleBookSelection, useBookSelection } from '../store';
+
+/** Returns undefined outside selection mode. */
+function useIsSelected(bookId: string): boolean | undefined {
+  return useBookSelection(({ selectedIds }) => selectedIds?.has(bookId));
+}
+
+function BookButton({
+  book,
+  isSelected,
+  ...pressableProps
+}: PressableProps & { book: Book; isSelected?: boolean }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const isSelecting = isSelected !== undefined;
   const label = t('library.bookLabel', {
     title: book.title,
     author: book.author || t('common.unknownAuthor'),
     progress: formatPercent(book.progress),
   });
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    if (isSelecting) toggleBookSelection(book.id);
+    else openBook(book);
+  }
+
+  function handleLongPress(): void {
+    getAdapter('haptics').playEffect('medium');
+    openBookDetails(book.id);
+  }
+
   return (
-    <Touchable {...pressableProps} testID="book-item" aria-label={label} onPress={() => openBook(book)} />
+    <Touchable
+      {...pressableProps}
+      testID="book-item"
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={handlePress}
+      onLongPress={isSelecting ? undefined : handleLongPress}
+    />
+  );
+}
+
+function DetailsButton({
+  book,
+  className,
+  style,
+}: Pick<PressableProps, 'className' | 'style'> & { book: Book }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('library.details.open', { title: book.title })}
+      onPress={() => openBookDetails(book.id)}
+      className={`absolute h-11 w-11 items-center justify-center rounded-full active:bg-black/10 ${className}`}
+      style={style}
+    >
+      <Icon name="ellipsis-horizontal" size={18} color="secondary" />
+    </Touchable>
+  );
+}
+
+export function BookProgress({ book }: { book: Book }) {
+  const { formatPercent } = useFormatters();
+  return (
+    <View className="flex-row items-center gap-2">
+      <FormatBadge format={book.format} />
+      <View className="flex-1">
+        <ProgressBar value={book.progress} />
+      </View>
+      <Text variant="caption" color="tertiary">
+        {formatPercent(book.progress)}
+      </Text>
+    </View>
   );
 }
 
 export function BookCard({ book, width }: { book: Book; width: number }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const isSelected = useIsSelected(book.id);
   return (
-    <BookButton book={book} className="self-center pb-2.5" style={{ width }}>
-      <BookCover book={book} width={width} />
-      <View className="mt-1.5 flex-row items-center gap-1.5">
-        <View className="flex-1">
-          <ProgressBar value={book.progress} />
+    <View className="items-center self-center" style={{ width: width + 12 }}>
+      <BookButton book={book} isSelected={isSelected} className="pb-2.5" style={{ width }}>
+        <View>
+          <BookCover book={book} width={width} />
+          {isSelected !== undefined && (
+            <View
+              className={`absolute inset-0 items-end rounded-cover border-[3px] p-1 ${isSelected ? 'border-primary' : 'border-transparent'}`}
+            >
+              <View className="rounded-full bg-surface p-0.5">
+                <CheckMark isChecked={isSelected} />
+              </View>
+            </View>
+          )}
         </View>
-        <Text variant="tab" color="tertiary">
-          {formatPercent(book.progress)}
-        </Text>
-      </View>
-      <CoverCaption title={book.title} author={book.author || t('common.unknownAuthor')} />
-    </BookButton>
+        <View className="mt-1 min-h-5 flex-row items-center gap-1.5 pr-8">
+          <View className="flex-1">
+            <ProgressBar value={book.progress} />
+          </View>
+          <Text variant="tab" color="tertiary" maxFontSizeMultiplier={1.4}>
+            {formatPercent(book.progress)}
+          </Text>
+        </View>
+        <CoverCaption title={book.title} author={book.author || t('common.unknownAuthor')} />
+      </BookButton>
+      {isSelected === undefined && (
+        <DetailsButton book={book} className="right-0" style={{ top: width / COVER_ASPECT_RATIO - 8 }} />
+      )}
+    </View>
   );
 }
 
 export function BookRow({ book }: { book: Book }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const isSelected = useIsSelected(book.id);
+  const selectionClass = isSelected
+    ? 'border-2 border-primary bg-primary-container p-[11px]'
+    : 'border border-divider bg-surface p-3';
   return (
-    <BookButton
-      book={book}
-      className="mb-2 flex-row items-center gap-3 rounded-row border border-divider bg-surface p-3"
-      style={{ boxShadow: shadows.row }}
-    >
-      <BookCover book={book} width={52} />
-      <View className="flex-1 gap-1">
-        <Text variant="item-title" numberOfLines={2}>
-          {book.title}
-        </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {book.author || t('common.unknownAuthor')}
-        </Text>
-        <View className="flex-row items-center gap-2">
-          <FormatBadge format={book.format} />
-          <View className="flex-1">
-            <ProgressBar value={book.progress} />
-          </View>
-          <Text variant="caption" color="tertiary">
-            {formatPercent(book.progress)}
+    <View className="mb-2 justify-center">
+      <BookButton
+        book={book}
+        isSelected={isSelected}
+        className={`flex-row items-center gap-3 rounded-row ${selectionClass}`}
+        style={{ boxShadow: shadows.row }}
+      >
+        <BookCover book={book} width={52} />
+        <View className="flex-1 gap-1">
+          <Text variant="item-title" numberOfLines={2}>
+            {book.title}
           </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {book.author || t('common.unknownAuthor')}
+          </Text>
+          <BookProgress book={book} />
         </View>
-      </View>
-    </BookButton>
+        <View className="w-6">{isSelected !== undefined && <CheckMark isChecked={isSelected} />}</View>
+      </BookButton>
+      {isSelected === undefined && <DetailsButton book={book} className="right-1" />}
+    </View>
   );
 }

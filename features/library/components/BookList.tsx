@@ -1,25 +1,39 @@
-import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useCoverGrid } from '@/hooks/useCoverGrid';
-import { useBookStore } from '@/services/library/books';
+import { listContributions } from '@/services/features';
+import type { Book } from '@/services/library/books';
 
-import { sortBooks } from '../services/sortBooks';
 import { useLibraryView } from '../store';
 import { BookCard, BookRow } from './BookItem';
-import { ContinueTile } from './ContinueTile';
+import { FilterChips } from './FilterChips';
+import { LibraryTiles } from './LibraryTiles';
 import { ListToolbar } from './ListToolbar';
+import { NoMatches } from './NoMatches';
 
-export function BookList() {
-  const { i18n } = useTranslation();
-  const { viewMode, sortOrder } = useLibraryView();
+interface BookListProps {
+  books: readonly Book[];
+  visibleBooks: readonly Book[];
+  query: string;
+}
+
+export function BookList({ books, visibleBooks, query }: BookListProps) {
+  const viewMode = useLibraryView((state) => state.viewMode);
   const { columnCount, coverWidth, listPadding } = useCoverGrid();
-  const books = useBookStore((state) => state.books);
+  const listRef = useRef<FlashListRef<Book>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
   const isGrid = viewMode === 'grid';
+  const isSearching = query !== '';
   return (
     <FlashList
-      data={sortBooks(books, sortOrder, i18n.language)}
+      // FlashList keeps the measured heights of the other view mode unless it is remounted.
+      key={viewMode}
+      ref={listRef}
+      data={visibleBooks}
       keyExtractor={({ id }) => id}
       numColumns={isGrid ? columnCount : 1}
       getItemType={() => viewMode}
@@ -27,12 +41,24 @@ export function BookList() {
         isGrid ? <BookCard book={item} width={coverWidth} /> : <BookRow book={item} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: 8 }}
       ListHeaderComponent={
-        <View className="gap-1 pb-2 pt-2.5">
-          <ContinueTile />
-          <ListToolbar bookCount={books.length} />
+        <View className="pb-1 pt-1.5">
+          {!isSearching && <LibraryTiles books={books} />}
+          {!isSearching && <FilterChips books={books} />}
+          {visibleBooks.length > 0 && <ListToolbar bookCount={visibleBooks.length} />}
         </View>
+      }
+      ListEmptyComponent={<NoMatches query={query} />}
+      ListFooterComponent={
+        <>
+          {isSearching &&
+            listContributions('librarySearchSections').map((Section, index) => (
+              <Section key={index} query={query} />
+            ))}
+        </>
       }
     />
   );

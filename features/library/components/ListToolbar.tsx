@@ -6,18 +6,19 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 
-import { updateLibraryView, useLibraryView } from '../store';
+import { endSelection, selectBooks, updateLibraryView, useBookSelection, useLibraryView } from '../store';
 import { SortSheet } from './SortSheet';
 
 export function ListToolbar({ bookCount }: { bookCount: number }) {
   const { t } = useTranslation();
   const { viewMode, sortOrder } = useLibraryView();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const isSelecting = useBookSelection(({ selectedIds }) => selectedIds !== null);
   const isGrid = viewMode === 'grid';
   const fieldLabel = t(`library.sort.fields.${sortOrder.field}`);
   return (
     <View className="flex-row flex-wrap items-center gap-1 pl-1.5">
-      <Text variant="sheet-title" className="grow">
+      <Text testID="book-count" variant="sheet-title" className="grow">
         {t('library.bookCount', { count: bookCount })}
       </Text>
       <Chip
@@ -31,6 +32,12 @@ export function ListToolbar({ bookCount }: { bookCount: number }) {
         color="secondary"
         label={t(isGrid ? 'library.showList' : 'library.showGrid')}
         onPress={() => updateLibraryView({ viewMode: isGrid ? 'list' : 'grid' })}
+      />
+      <IconButton
+        icon={isSelecting ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        color={isSelecting ? 'primary' : 'secondary'}
+        label={t(isSelecting ? 'library.selection.end' : 'library.selection.start')}
+        onPress={() => (isSelecting ? endSelection() : selectBooks([]))}
       />
       {isSortSheetOpen && <SortSheet onClose={() => setIsSortSheetOpen(false)} />}
     </View>

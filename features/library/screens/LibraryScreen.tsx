@@ -1,30 +1,31 @@
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState } from 'react';
 
-import { BrandMark } from '@/components/BrandMark';
-import { HeaderAction, HeaderCard } from '@/components/HeaderCard';
 import { Screen } from '@/components/Screen';
-import { ImportStatusBanner, pickAndImportFiles } from '@/features/import';
-import { useBookStore } from '@/services/library/books';
+import { ImportStatusBanner } from '@/features/import';
+import { useBooksWhileFocused } from '@/hooks/useBooksWhileFocused';
 
 import { BookList } from '../components/BookList';
+import { BookDetailsSheet } from '../components/details/BookDetailsSheet';
 import { EmptyLibrary } from '../components/EmptyLibrary';
+import { LibraryHeader } from '../components/LibraryHeader';
+import { SelectionBar } from '../components/SelectionBar';
+import { useVisibleBooks } from '../hooks/useVisibleBooks';
 
 export function LibraryScreen() {
-  const { t } = useTranslation();
-  const hasBooks = useBookStore(({ books }) => books.length > 0);
+  const books = useBooksWhileFocused();
+  const [searchInput, setSearchInput] = useState('');
+  const query = useDeferredValue(searchInput.trim());
+  const visibleBooks = useVisibleBooks(books, query);
+  const hasBooks = books.length > 0;
+  // The empty library has no search field, so a query must not outlive the last book.
+  if (!hasBooks && searchInput !== '') setSearchInput('');
   return (
     <Screen>
-      <HeaderCard
-        title={t('common.appName')}
-        logo={<BrandMark size={32} />}
-        actions={
-          hasBooks && (
-            <HeaderAction showsLabel icon="add" label={t('import.action')} onPress={pickAndImportFiles} />
-          )
-        }
-      />
+      <LibraryHeader hasBooks={hasBooks} searchInput={searchInput} onSearchInputChange={setSearchInput} />
       <ImportStatusBanner />
-      {hasBooks ? <BookList /> : <EmptyLibrary />}
+      {hasBooks ? <BookList books={books} visibleBooks={visibleBooks} query={query} /> : <EmptyLibrary />}
+      <SelectionBar visibleBooks={visibleBooks} />
+      <BookDetailsSheet />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { booksMigration } from './books';
+import { libraryMigration } from './library';
 import { readingPrefsMigration } from './readingPrefs';
 
 /** Migration N is at index N - 1. Append only: a released migration never changes. */
 export const migrations: readonly string[] = [
   // Timestamps are Unix milliseconds. Paths are relative to the storage root.
   booksMigration,
+  libraryMigration,
   readingPrefsMigration,
 ];

@@ -1,0 +1,49 @@
+import type { Book } from '@/services/library/books';
+import type { Collection } from '@/services/library/collections';
+import { getReadingStatus, type ReadingStatus } from '@/services/library/readingStatus';
+import { foldText } from '@/utils/foldText';
+
+export type BookFilter =
+  { type: 'all' } | { type: 'status'; status: ReadingStatus } | { type: 'collection'; collectionId: string };
+
+export const ALL_BOOKS_FILTER: BookFilter = { type: 'all' };
+
+/** A changed book is a new object, so an entry is never stale. */
+const searchTextsByBook = new WeakMap<Book, string>();
+
+function getSearchText(book: Book): string {
+  const cachedText = searchTextsByBook.get(book);
+  if (cachedText !== undefined) return cachedText;
+  const searchText = foldText(`${book.title} ${book.author}`);
+  searchTextsByBook.set(book, searchText);
+  return searchText;
+}
+
+/** Returns the books whose title or author contains every word of `query`, ignoring case and diacritics. */
+export function searchBooks(books: readonly Book[], query: string): readonly Book[] {
+  const words = foldText(query).split(/\s+/);
+  return books.filter((book) => words.every((word) => getSearchText(book).includes(word)));
+}
+
+/** Replaces a stored filter whose collection no longer exists. */
+export function resolveFilter(filter: BookFilter, collections: readonly Collection[]): BookFilter {
+  const isStale = filter.type === 'collection' && !collections.some(({ id }) => id === filter.collectionId);
+  return isStale ? ALL_BOOKS_FILTER : filter;
+}
+
+export function filterBooks(
+  books: readonly Book[],
+  filter: BookFilter,
+  collections: readonly Collection[],
+): readonly Book[] {
+  if (filter.type === 'all') return books;
+  if (filter.type === 'status') return books.filter((book) => getReadingStatus(book) === filter.status);
+  const collection = collections.find(({ id }) => id === filter.collectionId);
+  return books.filter(({ id }) => collection?.bookIds.has(id));
+}
+
+export function countBooksByStatus(books: readonly Book[]): Record<ReadingStatus, number> {
+  const counts = { reading: 0, unread: 0, finished: 0 };
+  for (const book of books) counts[getReadingStatus(book)]++;
+  return counts;
+}
