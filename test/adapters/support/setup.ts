@@ -1,6 +1,7 @@
 // Each library's JavaScript runs unchanged. Only its native module is replaced.
 import { blobUtilModule } from './blobUtilModule';
 import { fileSystemModule } from './fileSystemModule';
+import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
 import { sqliteModule } from './sqliteModule';
@@ -18,6 +19,8 @@ installExpoModules({
   ExpoCrypto: systemModules.cryptoModule,
   ExpoDocumentPicker: systemModules.documentPickerModule,
   ExpoHaptics: systemModules.hapticsModule,
+  ExpoImageManipulator: imageManipulatorModule,
+  ExponentImagePicker: imagePickerModule,
   ExpoKeepAwake: systemModules.keepAwakeModule,
   ExpoLocalization: systemModules.localizationModule,
   ExpoSQLite: sqliteModule,
