@@ -29,12 +29,13 @@ export function getBookPaths(bookId: string) {
     getTextChunk: (chunkIndex: number) => `${preparedDirectory}/text-${chunkIndex}.json`,
     getCfiChunk: (chunkIndex: number) => `${preparedDirectory}/cfi-${chunkIndex}.json`,
 
-    /** Derived EPUB data that is evicted above a size limit. */
+    /** Derived data that is evicted above a size limit. */
     unpackedDirectory,
     archiveDirectory: `${unpackedDirectory}/archive`,
     /** Exists once every archive entry is extracted. */
     archiveEntries: `${unpackedDirectory}/entries.json`,
     getSection: (sectionIndex: number) => `${unpackedDirectory}/section-${sectionIndex}.json`,
+    getPageThumbnail: (pageIndex: number) => `${unpackedDirectory}/page-${pageIndex}.jpg`,
     getStylesheet: (resourceId: number) => `${unpackedDirectory}/stylesheet-${resourceId}.json`,
   };
 }

@@ -23,14 +23,23 @@ interface SliderProps {
   onChange(value: number): void;
 }
 
+interface TrackProps extends SliderProps {
+  /** Puts the minimum at the right. */
+  isInverted?: boolean;
+  onDragStart?(): void;
+  onCommit?(value: number): void;
+}
+
 export function Slider({
   label,
   range,
   value,
   valueLabel,
   onChange,
+  isInverted,
+  onDragStart,
   onCommit,
-}: SliderProps & { onCommit?(value: number): void }) {
+}: TrackProps) {
   const { colors } = useTheme();
   return (
     <NativeSlider
@@ -42,6 +51,8 @@ export function Slider({
       step={range.step}
       value={value}
       onValueChange={onChange}
+      inverted={isInverted}
+      onSlidingStart={onDragStart}
       onSlidingComplete={onCommit}
       tapToSeek
       minimumTrackTintColor={colors.primary}

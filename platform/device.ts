@@ -2,6 +2,7 @@ import type { Device } from '@/services/device';
 
 import { archives } from './archives';
 import { backButton } from './backButton';
+import { brightness } from './brightness';
 import { downloader } from './downloader';
 import { filePicker } from './filePicker';
 import { files } from './files';
@@ -13,7 +14,9 @@ import { localization } from './localization';
 import { NativePdfView } from './NativePdfView';
 import { network } from './network';
 import { random } from './random';
+import { screenReader } from './screenReader';
 import { sqlite } from './sqlite';
+import { createVolumeKeys } from './volumeKeys';
 import { wakeLock } from './wakeLock';
 import { WebView } from './WebView';
 
@@ -22,6 +25,7 @@ export function createPhoneDevice(): Device {
     analytics: null,
     archives,
     backButton,
+    brightness,
     downloader,
     filePicker,
     files,
@@ -33,7 +37,9 @@ export function createPhoneDevice(): Device {
     NativePdfView,
     network,
     random,
+    screenReader,
     sqlite,
+    volumeKeys: createVolumeKeys(),
     wakeLock,
     WebView,
   };

@@ -11,6 +11,7 @@ export const appSettingsSchema = z.object({
   uiLanguage: z.enum(UI_LANGUAGES).nullable().catch(null),
   /** Null follows the device color scheme. */
   uiTheme: z.enum(['light', 'dark', 'amoled']).nullable().catch(null),
+  volumeKeysPaging: z.boolean().catch(false),
 });
 
 export type AppSettings = z.infer<typeof appSettingsSchema>;

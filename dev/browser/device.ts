@@ -13,6 +13,7 @@ import { createBackButton } from './backButton';
 import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
 import { inference } from './inference';
+import { brightness, screenReader, volumeKeys } from './readerHardware';
 import { createStorageAdapters } from './storage';
 
 export function createBrowserDevice(): Device {
@@ -20,6 +21,7 @@ export function createBrowserDevice(): Device {
     ...createStorageAdapters(),
     analytics: createMemoryAnalytics(),
     backButton: createBackButton(),
+    brightness,
     downloader: fetchDownloader,
     filePicker,
     haptics,
@@ -30,6 +32,8 @@ export function createBrowserDevice(): Device {
     NativePdfView: null,
     network,
     random,
+    screenReader,
+    volumeKeys,
     wakeLock,
     WebView: IframeWebView,
   };

@@ -6,6 +6,7 @@ import type { FileStore } from './files';
 import type { ImagePicker } from './imagePicker';
 import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
+import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
 import type { Sqlite } from './sqlite';
 import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
 import type { NativePdfViewProps, WebViewProps } from './views';
@@ -16,6 +17,7 @@ export interface Device {
   analytics: Analytics | null;
   archives: Archives;
   backButton: BackButton;
+  brightness: Brightness;
   downloader: Downloader;
   filePicker: FilePicker;
   files: FileStore;
@@ -28,7 +30,10 @@ export interface Device {
   NativePdfView: ComponentType<NativePdfViewProps> | null;
   network: Network;
   random: Random;
+  screenReader: ScreenReader;
   sqlite: Sqlite;
+  /** Null on iOS, which forbids another use of the volume keys. */
+  volumeKeys: VolumeKeys | null;
   wakeLock: WakeLock;
   WebView: ComponentType<WebViewProps>;
 }

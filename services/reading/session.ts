@@ -19,8 +19,8 @@ export interface ReaderSession {
   /** Null until a page is displayed. */
   readonly report: LocationReport | null;
   readonly progress: number;
-  /** The position before the latest jump, which the reader offers to return to. */
-  readonly returnPosition?: TextPosition | undefined;
+  /** The reader offers a return to the origin of this jump. */
+  readonly lastJump?: { readonly origin: TextPosition; readonly target: TextPosition };
 }
 
 export const useReaderSession = create<{ session: ReaderSession | null }>(() => ({ session: null }));

@@ -4,7 +4,7 @@ import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from './protocol';
 
 /** Lengths of the longer side, in pixels. */
 export const COVER_LENGTH = 1200;
-const THUMBNAIL_LENGTH = 510;
+export const THUMBNAIL_LENGTH = 510;
 const JPEG_QUALITY = 0.85;
 
 type ImageSource = HTMLCanvasElement | HTMLImageElement;
@@ -30,6 +30,15 @@ export function getCanvasContext(canvas: HTMLCanvasElement): CanvasRenderingCont
   return context;
 }
 
+export function writeJpegFile(
+  environment: ConverterEnvironment,
+  canvas: HTMLCanvasElement,
+  path: string,
+): Promise<void> {
+  const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  return writeBase64File(environment.host, path, dataUrl.slice(dataUrl.indexOf(',') + 1));
+}
+
 /** Writes `source` to `directory` as a cover and a thumbnail in JPEG format. */
 export async function writeCoverFiles(
   environment: ConverterEnvironment,
@@ -42,11 +51,6 @@ export async function writeCoverFiles(
     [THUMBNAIL_FILE_NAME]: scaleImage(environment, cover, THUMBNAIL_LENGTH),
   };
   for (const [fileName, canvas] of Object.entries(canvasesByFileName)) {
-    const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
-    await writeBase64File(
-      environment.host,
-      `${directory}/${fileName}`,
-      dataUrl.slice(dataUrl.indexOf(',') + 1),
-    );
+    await writeJpegFile(environment, canvas, `${directory}/${fileName}`);
   }
 }

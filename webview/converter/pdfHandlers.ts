@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
 import { BookError } from '@/books/errors';
 import { readPdfManifest, readPdfMetadata } from '@/books/pdf/pdfManifest';
@@ -8,14 +8,14 @@ import { getBookPaths } from '@/books/storageLayout';
 import type { RpcHandlers } from '@/utils/rpc';
 import type { StoredFile } from '@/webview/shared/protocol';
 
-import { COVER_LENGTH, getCanvasContext, writeCoverFiles } from './covers';
+import { COVER_LENGTH, getCanvasContext, THUMBNAIL_LENGTH, writeCoverFiles, writeJpegFile } from './covers';
 import type { ConverterEnvironment } from './environment';
 import { writeJsonFile } from './output';
 import type { converterMethods } from './protocol';
 
 type PdfHandlers = Pick<
   RpcHandlers<typeof converterMethods>,
-  'inspectPdf' | 'writePdfManifest' | 'writePdfTextChunk'
+  'inspectPdf' | 'writePdfManifest' | 'writePdfTextChunk' | 'writePdfThumbnail'
 >;
 
 function convertPdfError(error: unknown): unknown {
@@ -27,16 +27,18 @@ function convertPdfError(error: unknown): unknown {
   return error;
 }
 
-async function renderFirstPage(
+/** `maxLength` is the length of the longer side, in pixels. */
+async function renderPage(
   environment: ConverterEnvironment,
-  pdf: PDFDocumentProxy,
+  page: PDFPageProxy,
+  maxLength: number,
 ): Promise<HTMLCanvasElement> {
-  const page = await pdf.getPage(1);
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: COVER_LENGTH / Math.max(width, height) });
+  const viewport = page.getViewport({ scale: maxLength / Math.max(width, height) });
   const canvas = environment.createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   // The print intent does not wait for animation frames, which a hidden WebView may never receive.
   await page.render({ canvasContext: getCanvasContext(canvas), viewport, intent: 'print' }).promise;
+  page.cleanup();
   return canvas;
 }
 
@@ -66,7 +68,8 @@ export function createPdfHandlers(environment: ConverterEnvironment): PdfHandler
   return {
     inspectPdf: ({ file, coverDirectory }) =>
       runWithPdf(file, async (pdf) => {
-        await writeCoverFiles(environment, await renderFirstPage(environment, pdf), coverDirectory);
+        const cover = await renderPage(environment, await pdf.getPage(1), COVER_LENGTH);
+        await writeCoverFiles(environment, cover, coverDirectory);
         return {
           ...(await readPdfMetadata(pdf)),
           hasCover: true,
@@ -78,6 +81,11 @@ export function createPdfHandlers(environment: ConverterEnvironment): PdfHandler
       runWithPdf(file, async (pdf) =>
         writeJsonFile(environment.host, getBookPaths(bookId).manifest, await readPdfManifest(pdf)),
       ),
+    writePdfThumbnail: ({ bookId, file, pageIndex }) =>
+      runWithPdf(file, async (pdf) => {
+        const canvas = await renderPage(environment, await pdf.getPage(pageIndex + 1), THUMBNAIL_LENGTH);
+        await writeJpegFile(environment, canvas, getBookPaths(bookId).getPageThumbnail(pageIndex));
+      }),
     writePdfTextChunk: ({ bookId, file, chunkIndex }) =>
       runWithPdf(file, async (pdf) =>
         writeJsonFile(

@@ -33,6 +33,10 @@ export const converterMethods = {
     result: inspectionSchema,
   },
   writePdfManifest: { params: z.object({ bookId, file: storedFileSchema }), result: z.void() },
+  writePdfThumbnail: {
+    params: z.object({ bookId, file: storedFileSchema, pageIndex: index }),
+    result: z.void(),
+  },
   writePdfTextChunk: {
     params: z.object({ bookId, file: storedFileSchema, chunkIndex: index }),
     result: z.void(),

@@ -1,21 +1,30 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { getPageIndex, type BookManifest, type TocEntry } from '@/books/manifest';
+import type { BookManifest, TocEntry } from '@/books/manifest';
+import { getPageLabel } from '@/books/pageLabels';
+import type { TextPosition } from '@/books/text/types';
 import { findTocIndex } from '@/books/toc';
 import { EmptyState } from '@/components/EmptyState';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useReaderSession } from '@/services/reading/session';
 import { goToPosition } from '@/services/reading/surface';
 
-import { updateReaderState } from '../store';
+import { closePanel } from '../services/panels';
+import { hideBars } from '../store';
+import { PageGrid } from './PageGrid';
 
 const INDENT_WIDTH = 16;
 const MAX_INDENT_DEPTH = 4;
 /** The number of earlier entries that stay visible above the current one. */
 const LEADING_ROW_COUNT = 3;
+
+type ContentsView = 'chapters' | 'pages';
 
 interface ContentsRowProps {
   manifest: BookManifest;
@@ -23,17 +32,18 @@ interface ContentsRowProps {
   isCurrent: boolean;
 }
 
-function ContentsRow({ manifest, entry: { label, depth, position }, isCurrent }: ContentsRowProps) {
-  function openEntry(): void {
-    if (position) void goToPosition(position);
-    updateReaderState({ areBarsVisible: false });
-  }
+function openPosition(position: TextPosition): void {
+  void goToPosition(position);
+  closePanel();
+  hideBars();
+}
 
+function ContentsRow({ manifest, entry: { label, depth, position }, isCurrent }: ContentsRowProps) {
   return (
     <Touchable
       disabled={!position}
       accessibilityState={{ selected: isCurrent }}
-      onPress={openEntry}
+      onPress={() => position && openPosition(position)}
       className={`min-h-12 flex-row items-center gap-3 rounded-input py-2 pr-3 ${isCurrent ? 'bg-primary-container' : ''}`}
       style={{ paddingLeft: 12 + Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
     >
@@ -47,36 +57,69 @@ function ContentsRow({ manifest, entry: { label, depth, position }, isCurrent }:
       </Text>
       {position && (
         <Text variant="label" color={isCurrent ? 'primary' : 'tertiary'}>
-          {getPageIndex(manifest, position) + 1}
+          {getPageLabel(manifest, position)}
         </Text>
       )}
     </Touchable>
   );
 }
 
-export function ContentsSheet({ onClose }: { onClose(): void }) {
+function ChapterList({ manifest, position }: { manifest: BookManifest; position: TextPosition }) {
+  const { t } = useTranslation();
+  if (manifest.toc.length === 0) {
+    return (
+      <EmptyState
+        illustration="list-outline"
+        title={t('reader.noContentsTitle')}
+        message={t('reader.noContentsMessage')}
+      />
+    );
+  }
+  const currentIndex = findTocIndex(manifest.toc, position);
+  return (
+    <FlashList
+      data={manifest.toc}
+      initialScrollIndex={Math.max(currentIndex - LEADING_ROW_COUNT, 0)}
+      contentContainerStyle={{ paddingHorizontal: 8, paddingBottom: 16 }}
+      renderItem={({ item, index }) => (
+        <ContentsRow manifest={manifest} entry={item} isCurrent={index === currentIndex} />
+      )}
+    />
+  );
+}
+
+export function ContentsSheet({ initialView, onClose }: { initialView?: ContentsView; onClose(): void }) {
   const { t } = useTranslation();
   const session = useReaderSession((state) => state.session);
+  const [selectedView, setSelectedView] = useState(initialView);
   if (!session?.manifest || !session.position) return null;
-  const { manifest } = session;
-  const currentIndex = findTocIndex(manifest.toc, session.position);
+  const { book, manifest, position } = session;
+  const isPdf = manifest.format === 'pdf';
+  const view = selectedView ?? (isPdf && manifest.toc.length === 0 ? 'pages' : 'chapters');
   return (
     <Sheet title={t('reader.contents')} height="full" onClose={onClose}>
-      {manifest.toc.length === 0 ? (
-        <EmptyState
-          illustration="list-outline"
-          title={t('reader.noContentsTitle')}
-          message={t('reader.noContentsMessage')}
+      {isPdf && (
+        <View className="px-5 pb-2">
+          <SegmentedControl
+            label={t('reader.contents')}
+            options={[
+              { value: 'chapters', label: t('readerControls.chapters') },
+              { value: 'pages', label: t('readerControls.pages') },
+            ]}
+            value={view}
+            onChange={setSelectedView}
+          />
+        </View>
+      )}
+      {view === 'pages' ? (
+        <PageGrid
+          book={book}
+          manifest={manifest}
+          currentPageIndex={position.sectionIndex}
+          onSelect={openPosition}
         />
       ) : (
-        <FlashList
-          data={manifest.toc}
-          initialScrollIndex={Math.max(currentIndex - LEADING_ROW_COUNT, 0)}
-          contentContainerStyle={{ paddingHorizontal: 8, paddingBottom: 16 }}
-          renderItem={({ item, index }) => (
-            <ContentsRow manifest={manifest} entry={item} isCurrent={index === currentIndex} />
-          )}
-        />
+        <ChapterList manifest={manifest} position={position} />
       )}
     </Sheet>
   );

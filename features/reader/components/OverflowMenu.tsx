@@ -68,7 +68,6 @@ export function OverflowMenu() {
   const actions = listContributions('readerMenuActions')
     .filter((action) => action.isAvailable?.(session) ?? true)
     .sort((first, second) => first.order - second.order);
-  if (actions.length === 0) return null;
   return (
     <>
       <IconButton icon="ellipsis-vertical" label={t('reader.more')} onPress={() => setIsOpen(true)} />

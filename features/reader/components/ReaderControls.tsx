@@ -6,9 +6,11 @@ import { useTheme } from '@/components/theme';
 import { useReaderSession } from '@/services/reading/session';
 import { logError } from '@/utils/logging';
 
+import { useScreenPrefs } from '../hooks/useScreenPrefs';
+import { useVolumeKeyPaging } from '../hooks/useVolumeKeyPaging';
 import { readerPage } from '../services/webSurface';
 import { useReaderState } from '../store';
-import { ExternalLinkDialog } from './ExternalLinkDialog';
+import { ReaderPanelHost } from './ReaderPanelHost';
 import { ReaderFailure, ReaderLoading } from './ReaderStatus';
 import { TopBar } from './TopBar';
 
@@ -17,6 +19,8 @@ export function ReaderControls() {
   const status = useReaderSession(({ session }) => session?.status);
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const hasOpenOverlay = useHasOpenOverlay();
+  useScreenPrefs();
+  useVolumeKeyPaging(status === 'ready' && !hasOpenOverlay);
 
   useEffect(() => {
     if (status === 'ready' && !hasOpenOverlay)
@@ -29,7 +33,7 @@ export function ReaderControls() {
       {status === 'loading' && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
       {status === 'ready' && areBarsVisible && <TopBar />}
-      <ExternalLinkDialog />
+      <ReaderPanelHost />
     </>
   );
 }

@@ -15,6 +15,7 @@ export function TopBar() {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const title = useReaderSession(({ session }) => session?.book.title);
+  const isReady = useReaderSession(({ session }) => session?.status === 'ready');
   const labels = usePositionLabels();
   return (
     <View
@@ -23,7 +24,7 @@ export function TopBar() {
     >
       <View className="min-h-14 flex-row items-center px-1.5">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-        <View className="flex-1">
+        <View className={`flex-1 px-1 ${isReady ? '' : 'mr-11'}`}>
           <Text role="heading" variant="item-title" numberOfLines={1} className="text-center">
             {title}
           </Text>
@@ -33,8 +34,8 @@ export function TopBar() {
             </Text>
           ) : null}
         </View>
-        <BarItems extensionPoint="readerTopBarItems" />
-        <OverflowMenu />
+        {isReady && <BarItems extensionPoint="readerTopBarItems" />}
+        {isReady && <OverflowMenu />}
       </View>
     </View>
   );

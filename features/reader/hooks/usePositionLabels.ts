@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPageCount, getPageIndex } from '@/books/manifest';
+import { getPageCount, getPageIndex, type BookManifest } from '@/books/manifest';
+import { getPageLabel } from '@/books/pageLabels';
+import type { TextPosition } from '@/books/text/types';
 import { findTocIndex } from '@/books/toc';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useReaderSession } from '@/services/reading/session';
+
+type Translate = ReturnType<typeof useTranslation>['t'];
+
+export function describePosition(t: Translate, manifest: BookManifest, position: TextPosition) {
+  const pageNumber = getPageIndex(manifest, position) + 1;
+  const label = getPageLabel(manifest, position);
+  const page = t('reader.pagePosition', { pageNumber, pageCount: getPageCount(manifest) });
+  return {
+    chapter: manifest.toc[findTocIndex(manifest.toc, position)]?.label ?? '',
+    page,
+    pageWithPrintedLabel:
+      label === String(pageNumber) ? page : `${t('readerControls.printedPage', { label })} · ${page}`,
+  };
+}
 
 export function usePositionLabels() {
   const { t } = useTranslation();
@@ -11,12 +27,5 @@ export function usePositionLabels() {
   const session = useReaderSession((state) => state.session);
   if (!session?.manifest || !session.report) return null;
   const { manifest, report, progress } = session;
-  return {
-    chapter: manifest.toc[findTocIndex(manifest.toc, report.position)]?.label ?? '',
-    page: t('reader.pagePosition', {
-      pageNumber: getPageIndex(manifest, report.position) + 1,
-      pageCount: getPageCount(manifest),
-    }),
-    percent: formatPercent(progress),
-  };
+  return { ...describePosition(t, manifest, report.position), percent: formatPercent(progress) };
 }

@@ -1,25 +1,25 @@
-import { create } from 'zustand';
-
 import { EXTERNAL_URL_PATTERN } from '@/books/epub/preparedContent';
+import type { TextPosition } from '@/books/text/types';
 import { loadAnchorIndex } from '@/services/content/preparedFiles';
 import { getSession } from '@/services/reading/session';
-import { goToPosition } from '@/services/reading/surface';
+import { clearReturnPosition, goToPosition } from '@/services/reading/surface';
 import type { LinkTarget } from '@/webview/reader/protocol';
 
-/** The external URL that awaits the user's confirmation. */
-export const usePendingLink = create<{ url: string | null }>(() => ({ url: null }));
+import { openPanel } from './panels';
 
-export function dismissPendingLink(): void {
-  usePendingLink.setState({ url: null });
+/** Offers a return to the link itself, also directly after another jump. */
+export function goToLinkTarget(position: TextPosition): Promise<void> {
+  clearReturnPosition();
+  return goToPosition(position);
 }
 
 export async function followLink(target: LinkTarget): Promise<void> {
   const session = getSession();
   if (!session) return;
   if (target.type === 'external') {
-    if (EXTERNAL_URL_PATTERN.test(target.url)) usePendingLink.setState({ url: target.url });
+    if (EXTERNAL_URL_PATTERN.test(target.url)) openPanel({ type: 'externalLink', url: target.url });
     return;
   }
   const anchor = (await loadAnchorIndex(session.book))[target.anchorKey];
-  if (anchor) await goToPosition({ sectionIndex: anchor[0], offset: anchor[1] });
+  if (anchor) await goToLinkTarget({ sectionIndex: anchor[0], offset: anchor[1] });
 }

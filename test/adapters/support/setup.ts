@@ -3,6 +3,7 @@ import { blobUtilModule } from './blobUtilModule';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
+import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
 import { sqliteModule } from './sqliteModule';
 import * as systemModules from './systemModules';
@@ -16,6 +17,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 
 installExpoModules({
   ExpoAsset: systemModules.assetModule,
+  ExpoBrightness: brightnessModule,
   ExpoCrypto: systemModules.cryptoModule,
   ExpoDocumentPicker: systemModules.documentPickerModule,
   ExpoHaptics: systemModules.hapticsModule,
@@ -25,6 +27,7 @@ installExpoModules({
   ExpoLocalization: systemModules.localizationModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
+  VolumeKeys: volumeKeysModule,
 });
 
 installTurboModules({

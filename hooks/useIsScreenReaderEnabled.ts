@@ -1,0 +1,9 @@
+import { useEffect, useState } from 'react';
+
+import { getAdapter } from '@/services/device';
+
+export function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => getAdapter('screenReader').observeState(setIsEnabled), []);
+  return isEnabled;
+}
