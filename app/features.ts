@@ -1,3 +1,4 @@
+import { annotationsFeature } from '@/features/annotations';
 import { discoverFeature } from '@/features/discover';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
@@ -11,5 +12,6 @@ export const features: readonly FeatureDescriptor[] = [
   discoverFeature,
   settingsFeature,
   readerFeature,
+  annotationsFeature,
   importFeature,
 ];

@@ -5,6 +5,7 @@ import type { TranslationKey } from '@/services/i18n';
 import type { LibraryExtensionPoints } from '@/services/library/extensionPoints';
 import type { StackParamList, TabParamList } from '@/services/navigation';
 import type { ReaderBarItem, ReaderMenuAction } from '@/services/reading/contributions';
+import type { SelectionAction } from '@/services/reading/selection';
 import { logError } from '@/utils/logging';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -41,6 +42,8 @@ export interface FeatureDescriptor extends LibraryExtensionPoints {
   readerOverlays?: ComponentType[];
   /** Stacked below the page, which shrinks to make room. Each renders null while it is inactive. */
   readerDockedBars?: ComponentType[];
+  /** Buttons of the toolbar that appears for selected text. */
+  selectionActions?: SelectionAction[];
   /** Run once, after the first screen is displayed. */
   startupTasks?: (() => void | Promise<void>)[];
 }

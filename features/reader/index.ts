@@ -7,8 +7,11 @@ import { ReaderLayer } from './components/ReaderLayer';
 import { ReaderRoute } from './screens/ReaderRoute';
 import { readerMenuActions } from './services/menuActions';
 import { startPaceTracker } from './services/paceTracker';
+import { startMarkController } from './services/markController';
 import { startSurfaceController } from './services/surfaceController';
 
+export { useReadingTheme } from './hooks/useReadingTheme';
+export { clearSelection } from './services/markController';
 export { hideBars } from './store';
 
 export const readerFeature: FeatureDescriptor = {
@@ -19,5 +22,5 @@ export const readerFeature: FeatureDescriptor = {
     { order: 10, Component: ContentsButton },
     { order: 30, Component: AppearanceButton },
   ],
-  startupTasks: [startSurfaceController, flushProgressOnBackground, startPaceTracker],
+  startupTasks: [startSurfaceController, startMarkController, flushProgressOnBackground, startPaceTracker],
 };

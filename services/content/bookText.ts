@@ -24,13 +24,22 @@ export async function* iterateSections(
   }
 }
 
+function sliceText({ text }: SectionText, start: number, end: number): string {
+  return text.slice(start, end);
+}
+
 /** Returns the text in `range`. Sections are joined by `BLOCK_SEPARATOR`. */
-export async function loadRangeText(book: Book, { start, end }: TextRange): Promise<string> {
+export async function loadRangeText(
+  book: Book,
+  { start, end }: TextRange,
+  sliceSection = sliceText,
+): Promise<string> {
   const parts: string[] = [];
   for (let sectionIndex = start.sectionIndex; sectionIndex <= end.sectionIndex; sectionIndex++) {
-    const { text } = await loadSectionText(book, sectionIndex);
+    const section = await loadSectionText(book, sectionIndex);
     const startOffset = sectionIndex === start.sectionIndex ? start.offset : 0;
-    parts.push(text.slice(startOffset, sectionIndex === end.sectionIndex ? end.offset : text.length));
+    const endOffset = sectionIndex === end.sectionIndex ? end.offset : section.text.length;
+    parts.push(sliceSection(section, startOffset, endOffset));
   }
   return parts.join(BLOCK_SEPARATOR);
 }

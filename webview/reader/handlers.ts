@@ -10,6 +10,7 @@ import { createEpubSource } from './epub/epubSource';
 import { FramePool } from './epub/framePool';
 import { listenForInput, type InputHandlers, type TurnDirection } from './input/gestures';
 import { Paginator } from './layout/paginator';
+import { createMarkHandlers } from './marks/markHandlers';
 import type { DisplaySettings, OpenBookParams, readerMethods, TurnStep } from './protocol';
 import type { ReaderHost, SectionSource, ViewLayout } from './types';
 
@@ -81,6 +82,7 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
   }
 
   return {
+    ...createMarkHandlers(host),
     openBook(params) {
       latestSettings = params.settings;
       return enqueueTask(openBook, params);

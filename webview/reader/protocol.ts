@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { pageRectSchema } from '@/books/locators/locator';
 import { textPositionSchema, textRangeSchema } from '@/books/text/positions';
 import type { RpcMethods } from '@/utils/rpc';
 import { fileRangeMethods, storedFileSchema } from '@/webview/shared/protocol';
@@ -39,6 +40,35 @@ const linkTargetSchema = z.discriminatedUnion('type', [
 
 const turnStepSchema = z.literal([-1, 1]);
 
+const markSchema = z.object({
+  id: z.string(),
+  range: textRangeSchema,
+  color: z.string(),
+  opacity: z.number(),
+  isUnderlined: z.boolean().optional(),
+  /** A tap on a pressable mark selects its range instead of turning the page. */
+  isPressable: z.boolean().optional(),
+});
+
+/** One of the consecutive messages that together replace a group of marks. */
+const markBatchSchema = z.object({
+  groupName: z.string(),
+  marks: z.array(markSchema),
+  isFirst: z.boolean(),
+  isLast: z.boolean(),
+});
+
+const selectionReportSchema = z.object({
+  range: textRangeSchema,
+  bounds: z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() }),
+  pageRects: z.array(pageRectSchema),
+});
+
+export type Mark = z.infer<typeof markSchema>;
+export type MarkBatch = z.infer<typeof markBatchSchema>;
+export type SelectionReport = z.infer<typeof selectionReportSchema>;
+export type Bounds = SelectionReport['bounds'];
+
 export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
 export type OpenBookParams = z.infer<typeof openBookParamsSchema>;
 export type LocationReport = z.infer<typeof locationReportSchema>;
@@ -49,6 +79,8 @@ export type TurnStep = z.infer<typeof turnStepSchema>;
 /** Calls from the app to the reader page. Each resolves once its result is displayed. */
 export const readerMethods = {
   openBook: { params: openBookParamsSchema, result: z.void() },
+  setMarks: { params: markBatchSchema, result: z.void() },
+  clearSelection: { params: z.void(), result: z.void() },
   closeBook: { params: z.void(), result: z.void() },
   applySettings: { params: displaySettingsSchema, result: z.void() },
   goToPosition: { params: textPositionSchema, result: z.void() },
@@ -60,6 +92,7 @@ export const readerMethods = {
 /** Calls from the reader page to the app. */
 export const readerHostMethods = {
   ...fileRangeMethods,
+  reportSelection: { params: selectionReportSchema.nullable(), result: z.void() },
   reportLocation: { params: z.object({ sessionId, report: locationReportSchema }), result: z.void() },
   reportCenterTap: { params: z.void(), result: z.void() },
   reportLinkPress: { params: linkTargetSchema, result: z.void() },

@@ -7,9 +7,11 @@ import { readerHostMethods, readerMethods } from '@/webview/reader/protocol';
 
 import { toggleBars, useReaderState } from '../store';
 import { followLink } from './links';
+import { reportSelection } from './selectionReports';
 
 export const readerConnection = new PageConnection('reader', readerMethods, readerHostMethods, {
   ...fileRangeHandlers,
+  reportSelection,
   reportLocation({ sessionId, report }) {
     if (useReaderState.getState().renderer === 'web') reportLocation(sessionId, report);
   },

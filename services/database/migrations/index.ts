@@ -1,3 +1,4 @@
+import { annotationsMigration } from './annotations';
 import { booksMigration } from './books';
 import { libraryMigration } from './library';
 import { readingPrefsMigration } from './readingPrefs';
@@ -8,4 +9,5 @@ export const migrations: readonly string[] = [
   booksMigration,
   libraryMigration,
   readingPrefsMigration,
+  annotationsMigration,
 ];

@@ -1,0 +1,40 @@
+import { getBodyText } from '@/books/text/bodyText';
+import type { OffsetRange } from '@/books/text/extractText';
+import type { SectionText } from '@/books/text/types';
+
+const LENGTH_BEFORE = 40;
+const LENGTH_AFTER = 100;
+/** A truncated word, or half of a surrogate pair in text without spaces. */
+const LEADING_FRAGMENT = /^\S{0,20} |^[\udc00-\udfff]/;
+const TRAILING_FRAGMENT = / \S{0,20}$|[\ud800-\udbff]$/;
+
+export interface Excerpt {
+  readonly before: string;
+  readonly match: string;
+  readonly after: string;
+}
+
+function getSingleLine(section: SectionText, start: number, end: number): string {
+  return getBodyText(section, start, end).replace(/\s+/g, ' ');
+}
+
+function getTextBefore(section: SectionText, offset: number): string {
+  const start = Math.max(offset - LENGTH_BEFORE, 0);
+  const text = getSingleLine(section, start, offset);
+  return start === 0 ? text.trimStart() : `…${text.replace(LEADING_FRAGMENT, '')}`;
+}
+
+/** Returns the words that follow `offset`, with an ellipsis when the section continues. */
+export function getTextAfter(section: SectionText, offset: number): string {
+  const end = offset + LENGTH_AFTER;
+  const text = getSingleLine(section, offset, end);
+  return end >= section.text.length ? text : `${text.replace(TRAILING_FRAGMENT, '')}…`;
+}
+
+export function createExcerpt(section: SectionText, { start, end }: OffsetRange): Excerpt {
+  return {
+    before: getTextBefore(section, start),
+    match: getSingleLine(section, start, end),
+    after: getTextAfter(section, end),
+  };
+}

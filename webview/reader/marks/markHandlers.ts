@@ -1,0 +1,13 @@
+import type { MarkBatch } from '../protocol';
+import type { ReaderHost } from '../types';
+import { MarkLayer } from './markLayer';
+import { SelectionTracker } from './selectionTracker';
+
+export function createMarkHandlers(host: ReaderHost) {
+  const markLayer = new MarkLayer();
+  const selectionTracker = new SelectionTracker(markLayer, (report) => void host.reportSelection(report));
+  return {
+    setMarks: (batch: MarkBatch) => markLayer.applyBatch(batch),
+    clearSelection: () => selectionTracker.clearSelection(),
+  };
+}
