@@ -3,6 +3,7 @@ import { discoverFeature } from '@/features/discover';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
 import { readerFeature } from '@/features/reader';
+import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
 import type { FeatureDescriptor } from '@/services/features';
 
@@ -13,5 +14,6 @@ export const features: readonly FeatureDescriptor[] = [
   settingsFeature,
   readerFeature,
   annotationsFeature,
+  searchFeature,
   importFeature,
 ];

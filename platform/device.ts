@@ -15,6 +15,7 @@ import { NativePdfView } from './NativePdfView';
 import { network } from './network';
 import { random } from './random';
 import { screenReader } from './screenReader';
+import { sharing } from './sharing';
 import { sqlite } from './sqlite';
 import { createVolumeKeys } from './volumeKeys';
 import { wakeLock } from './wakeLock';
@@ -38,6 +39,7 @@ export function createPhoneDevice(): Device {
     network,
     random,
     screenReader,
+    sharing,
     sqlite,
     volumeKeys: createVolumeKeys(),
     wakeLock,

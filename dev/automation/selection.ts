@@ -57,15 +57,16 @@ export async function tapWord(page: Page, word: string): Promise<void> {
   await page.touchscreen.tap(centerX, centerY);
 }
 
+/** Chromium recognizes a long press only in touches that it emulates from the mouse. */
 export async function longPressWord(page: Page, word: string): Promise<void> {
-  const { centerX: x, centerY: y } = await findWordBox(page, word);
+  const { centerX, centerY } = await findWordBox(page, word);
+  const touch = { x: Math.round(centerX), y: Math.round(centerY), button: 'left' } as const;
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeTapGesture', {
-    x,
-    y,
-    duration: LONG_PRESS_DURATION_MS,
-    gestureSourceType: 'touch',
-  });
+  await session.send('Emulation.setEmitTouchEventsForMouse', { enabled: true, configuration: 'mobile' });
+  await session.send('Input.emulateTouchFromMouseEvent', { ...touch, type: 'mousePressed' });
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  await session.send('Input.emulateTouchFromMouseEvent', { ...touch, type: 'mouseReleased' });
+  await session.send('Emulation.setEmitTouchEventsForMouse', { enabled: false });
 }
 
 /** Runs in a frame. It measures every character, independently of how the reader positions a mark. */

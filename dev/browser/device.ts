@@ -14,6 +14,7 @@ import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
 import { inference } from './inference';
 import { brightness, screenReader, volumeKeys } from './readerHardware';
+import { sharing } from './sharing';
 import { createStorageAdapters } from './storage';
 
 export function createBrowserDevice(): Device {
@@ -34,6 +35,7 @@ export function createBrowserDevice(): Device {
     random,
     screenReader,
     volumeKeys,
+    sharing,
     wakeLock,
     WebView: IframeWebView,
   };

@@ -1,6 +1,7 @@
 import type { FeatureDescriptor } from '@/services/features';
 
 import { AnnotationMarks } from './components/AnnotationMarks';
+import { AnnotationsButton } from './components/AnnotationsButton';
 import { BookmarkButton, BookmarkRibbon } from './components/Bookmark';
 import { NoteEditor } from './components/NoteEditor';
 import { SelectionToolbar } from './components/SelectionToolbar';
@@ -10,6 +11,7 @@ export { annotationSchema, listAnnotations, type Annotation } from './services/a
 
 export const annotationsFeature: FeatureDescriptor = {
   readerTopBarItems: [{ order: 20, Component: BookmarkButton }],
+  readerToolbarItems: [{ order: 20, Component: AnnotationsButton }],
   readerOverlays: [AnnotationMarks, BookmarkRibbon, NoteEditor, SelectionToolbar],
   selectionActions,
 };

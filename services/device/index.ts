@@ -7,6 +7,7 @@ import type { ImagePicker } from './imagePicker';
 import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
+import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
 import type { NativePdfViewProps, WebViewProps } from './views';
@@ -31,6 +32,7 @@ export interface Device {
   network: Network;
   random: Random;
   screenReader: ScreenReader;
+  sharing: Sharing;
   sqlite: Sqlite;
   /** Null on iOS, which forbids another use of the volume keys. */
   volumeKeys: VolumeKeys | null;

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { TextRange } from '@/books/text/types';
+import { trackEvent } from '@/services/analytics';
 import { resolveLocation, resolveLocator } from '@/services/content/locations';
 import { getDatabase } from '@/services/database';
 import { getAdapter } from '@/services/device';
@@ -68,6 +69,7 @@ export async function createAnnotation(
   const id = getAdapter('random').createUuid();
   const annotation = { ...fields, id, noteText: null, draftText: null, createdAt, updatedAt: createdAt };
   await insertEntry({ annotation, range });
+  trackEvent('annotation_created');
   return annotation;
 }
 

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Text as NativeText, View } from 'react-native';
+
+import { groupByChapter } from '@/books/chapterGroups';
+import { getPageIndex, type BookManifest } from '@/books/manifest';
+import { createExcerpt } from '@/books/search/excerpt';
+import { Button } from '@/components/Button';
+import { ChapterList } from '@/components/ChapterList';
+import { EmptyState } from '@/components/EmptyState';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { highlightColors } from '@/constants/tokens';
+import { hideBars } from '@/features/reader';
+import type { Book } from '@/services/library/books';
+
+import { MAX_MATCH_COUNT, type SearchMatch } from '../services/searchBook';
+import { runSearch, showMatch } from '../services/searchSession';
+import { useSearchStore } from '../store';
+
+/** The two appended hexadecimal digits are an alpha value. */
+const MATCH_STYLE = { fontWeight: '700', backgroundColor: `${highlightColors.yellow}4D` } as const;
+
+function MatchRow({ match, manifest }: { match: SearchMatch; manifest: BookManifest }) {
+  const { start, end } = match.range;
+  const excerpt = createExcerpt(match.section, { start: start.offset, end: end.offset });
+
+  function openMatch(): void {
+    hideBars();
+    showMatch(match);
+  }
+
+  return (
+    <Touchable
+      testID="search-match"
+      onPress={openMatch}
+      className="min-h-12 flex-row items-center gap-3 border-b border-divider px-5 py-3 active:bg-surface-variant"
+    >
+      <Text variant="item-title" numberOfLines={3} className="flex-1 font-normal">
+        {excerpt.before}
+        <NativeText style={MATCH_STYLE}>{excerpt.match}</NativeText>
+        {excerpt.after}
+      </Text>
+      <Text variant="label" color="tertiary">
+        {getPageIndex(manifest, start) + 1}
+      </Text>
+    </Touchable>
+  );
+}
+
+function MatchSummary({ matchCount, isSearching }: { matchCount: number; isSearching: boolean }) {
+  const { t } = useTranslation();
+  const countLabel =
+    matchCount >= MAX_MATCH_COUNT
+      ? t('search.truncated', { maximum: MAX_MATCH_COUNT })
+      : t('search.matchCount', { count: matchCount });
+  return (
+    <View
+      testID="search-summary"
+      aria-live="polite"
+      aria-busy={isSearching}
+      className="min-h-6 flex-row items-center gap-2 px-5"
+    >
+      <Text variant="caption" color="tertiary" className="flex-1">
+        {matchCount === 0 ? t('search.searching') : countLabel}
+      </Text>
+      {isSearching && <ActivityIndicator aria-label={t('search.searching')} className="text-primary" />}
+    </View>
+  );
+}
+
+export function SearchResults({ book, manifest }: { book: Book; manifest: BookManifest }) {
+  const { t } = useTranslation();
+  const { query, status, matches } = useSearchStore();
+  if (status === 'idle')
+    return (
+      <EmptyState
+        illustration="search-outline"
+        title={t('search.hintTitle')}
+        message={t('search.hintMessage')}
+      />
+    );
+  if (status === 'done' && matches.length === 0)
+    return (
+      <EmptyState
+        illustration="search-outline"
+        title={t('search.noMatchTitle')}
+        message={t('search.noMatchMessage')}
+      />
+    );
+  if (status === 'failed')
+    return (
+      <EmptyState
+        illustration="alert-circle-outline"
+        title={t('search.failedTitle')}
+        message={t('search.failedMessage')}
+      >
+        <Button label={t('common.retry')} onPress={() => void runSearch(book, query)} />
+      </EmptyState>
+    );
+  return (
+    <>
+      <MatchSummary matchCount={matches.length} isSearching={status === 'searching'} />
+      <ChapterList
+        key={query}
+        groups={groupByChapter(manifest.toc, matches, (match) => match.range.start)}
+        getItemKey={(match) => String(match.index)}
+        renderItem={(match) => <MatchRow match={match} manifest={manifest} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { FeatureDescriptor } from '@/services/features';
+
+import { MatchBar } from './components/MatchBar';
+import { SearchButton } from './components/SearchButton';
+import { SearchOverlay } from './components/SearchOverlay';
+
+export { searchBook, type SearchMatch } from './services/searchBook';
+
+export const searchFeature: FeatureDescriptor = {
+  readerTopBarItems: [{ order: 10, Component: SearchButton }],
+  readerOverlays: [SearchOverlay],
+  readerDockedBars: [MatchBar],
+};
