@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView as NativeWebView, type WebViewProps as NativeWebViewProps } from 'react-native-webview';
 
@@ -13,7 +13,6 @@ const FRAME_URL_PATTERN = /^(blob:|about:blank$)/;
 const ANDROID_PROPS: NativeWebViewProps = {
   allowFileAccess: true,
   domStorageEnabled: false,
-  menuItems: [],
   overScrollMode: 'never',
   setBuiltInZoomControls: false,
   textZoom: 100,
@@ -29,15 +28,20 @@ const IOS_PROPS: NativeWebViewProps = {
   fraudulentWebsiteWarningEnabled: false,
   // This applies to the outer scroll view only. Scrollable elements of the page still scroll.
   scrollEnabled: false,
-  // iOS ignores an empty `menuItems`.
-  suppressMenuItems: ['copy', 'select', 'selectAll', 'lookup', 'translate', 'share'],
 };
+
+/**
+ * An empty `menuItems` suppresses the whole system selection menu, but iOS applies a prop only when it
+ * changes, and empty is the native default. The view therefore has this list until the page has loaded.
+ */
+const INITIAL_MENU_ITEMS = [{ key: 'initial', label: '' }];
 
 /** Without an `onOpenWindow` handler, Android opens the target URL in the system browser. */
 function ignoreWindowRequest(): void {}
 
 export function WebView({ ref, uri, accessibilityLabel, onMessage, onTerminated }: WebViewProps) {
   const webView = useRef<NativeWebView<object>>(null);
+  const [hasLoaded, setHasLoaded] = useState(false);
   useImperativeHandle(ref, () => ({ postMessage: (message) => webView.current?.postMessage(message) }));
 
   return (
@@ -47,6 +51,8 @@ export function WebView({ ref, uri, accessibilityLabel, onMessage, onTerminated 
       source={{ uri }}
       accessibilityLabel={accessibilityLabel}
       allowFileAccessFromFileURLs
+      menuItems={hasLoaded ? [] : INITIAL_MENU_ITEMS}
+      onLoadEnd={() => setHasLoaded(true)}
       // The library opens a URL outside this list in the system browser, without calling the handler below.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === uri || FRAME_URL_PATTERN.test(url)}

@@ -90,3 +90,12 @@ test('reports a terminated web content process', () => {
 
   expect(onTerminated).toHaveBeenCalledTimes(1);
 });
+
+test('changes menuItems to an empty list once the page has loaded', () => {
+  renderWebView();
+  expect(getNativeProps().menuItems).not.toEqual([]);
+
+  emitNativeEvent('onLoadingFinish', { url: PAGE_URI });
+
+  expect(getNativeProps().menuItems).toEqual([]);
+});

@@ -7,6 +7,7 @@ import { createLocation } from '@/services/content/locations';
 import { loadSectionText } from '@/services/content/preparedFiles';
 import type { Book } from '@/services/library/books';
 import type { ReaderSession } from '@/services/reading/session';
+import type { LocationReport } from '@/webview/reader/protocol';
 
 import { useAnnotationStore, type AnnotationEntry } from '../store';
 import { createAnnotation, deleteAnnotation } from './annotations';
@@ -28,6 +29,11 @@ export function listPageBookmarks(entries: readonly AnnotationEntry[], session: 
     ({ annotation, range }) =>
       annotation.type === 'bookmark' && range && isOnCurrentPage(session, range.start),
   );
+}
+
+/** After a jump, the reading position can be in the middle of a sentence. */
+function getBookmarkPosition({ position, visibleRange }: LocationReport): TextPosition {
+  return visibleRange.start.sectionIndex === position.sectionIndex ? visibleRange.start : position;
 }
 
 async function createBookmark(book: Book, position: TextPosition): Promise<void> {
@@ -54,6 +60,7 @@ export function toggleBookmark(session: ReaderSession): Promise<void> {
   return enqueueTask(async () => {
     const bookmarks = listPageBookmarks(useAnnotationStore.getState().entries, session);
     for (const { annotation } of bookmarks) await deleteAnnotation(annotation);
-    if (bookmarks.length === 0 && session.report) await createBookmark(session.book, session.report.position);
+    if (bookmarks.length === 0 && session.report)
+      await createBookmark(session.book, getBookmarkPosition(session.report));
   });
 }

@@ -25,6 +25,7 @@ installExpoModules({
   ExponentImagePicker: imagePickerModule,
   ExpoKeepAwake: systemModules.keepAwakeModule,
   ExpoLocalization: systemModules.localizationModule,
+  ExpoSharing: systemModules.sharingModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
   VolumeKeys: volumeKeysModule,

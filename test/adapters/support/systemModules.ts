@@ -31,4 +31,6 @@ export const localizationModule = {
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 }]),
 };
 
+export const sharingModule = { shareAsync: jest.fn(async () => undefined) };
+
 export const webViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };

@@ -1,0 +1,76 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { MAX_MATCH_COUNT } from '@/features/search/services/searchBook';
+import { endSearch, runSearch, showAdjacentMatch, showMatch } from '@/features/search/services/searchSession';
+import { useSearchStore } from '@/features/search/store';
+import { loadRangeText } from '@/services/content/bookText';
+
+import { createChapterBody, createEpub, createPdf } from '../../support/books';
+import { importBook, setUpTemporaryLibrary } from '../../support/library';
+
+setUpTemporaryLibrary();
+afterEach(endSearch);
+
+function loadMatchedTexts(book) {
+  return Promise.all(useSearchStore.getState().matches.map(({ range }) => loadRangeText(book, range)));
+}
+
+test('runSearch finds a phrase across inline tags', async () => {
+  const book = await importBook(createEpub({ chapters: ['<p>a <i>sin</i>gle\n  <b>man</b></p>'] }));
+
+  await runSearch(book, 'single man');
+
+  expect(await loadMatchedTexts(book)).toEqual(['single man']);
+});
+
+test('runSearch finds a phrase across the line breaks of a PDF', async () => {
+  const book = await importBook(
+    createPdf({
+      pages: ['It is a truth that is univer-\nsally and very generally\nacknowledged by all of us.'],
+    }),
+  );
+
+  await runSearch(book, 'universally and very generally acknowledged');
+
+  expect(useSearchStore.getState().matches).toHaveLength(1);
+});
+
+test('runSearch discards the matches of a superseded query', async () => {
+  const book = await importBook(createEpub());
+
+  await Promise.all([runSearch(book, 'c1p1w29'), runSearch(book, 'c2p2w29')]);
+
+  expect(await loadMatchedTexts(book)).toEqual(['c2p2w29']);
+});
+
+test('runSearch publishes partial results when a time slice ends', async () => {
+  const book = await importBook(
+    createEpub({ chapters: [1, 2, 3, 4].map((number) => createChapterBody(number, 250)) }),
+  );
+  let elapsedMs = 0;
+  vi.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 1000));
+  const matchCounts = new Set();
+  const unsubscribe = useSearchStore.subscribe(({ matches }) => matchCounts.add(matches.length));
+
+  await runSearch(book, 'chapter');
+  unsubscribe();
+
+  expect([...matchCounts]).toEqual([0, 2, 4]);
+});
+
+test('runSearch stops at MAX_MATCH_COUNT', async () => {
+  const book = await importBook(createEpub({ chapters: [`<p>${'a '.repeat(MAX_MATCH_COUNT + 1)}</p>`] }));
+
+  await runSearch(book, 'a');
+
+  expect(useSearchStore.getState().matches).toHaveLength(MAX_MATCH_COUNT);
+});
+
+test('showAdjacentMatch wraps from the first match to the last', async () => {
+  await runSearch(await importBook(createEpub()), 'chapter');
+  showMatch(useSearchStore.getState().matches[0]);
+
+  showAdjacentMatch(-1);
+
+  expect(useSearchStore.getState().activeMatch.index).toBe(2);
+});
