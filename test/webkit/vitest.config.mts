@@ -1,0 +1,8 @@
+import { defineConfig } from 'vitest/config';
+
+import baseConfig from '../../vitest.config.mts';
+
+export default defineConfig({
+  ...baseConfig,
+  test: { ...baseConfig.test, include: ['test/webkit/*.test.ts'], expect: { poll: { timeout: 15_000 } } },
+});
