@@ -4,10 +4,19 @@ export const BOOK_ERROR_CODES = [
   'protected',
   'emptyFile',
   'unknownFormat',
+  'unsupportedFormat',
   'damagedArchive',
+  'damagedBook',
   'invalidPackage',
   'missingContent',
+  'noContent',
   'damagedPdf',
+  'unsafePath',
+  'fileTooLarge',
+  'textTooLarge',
+  'unpackedTooLarge',
+  'tooManyEntries',
+  'nestingTooDeep',
 ] as const;
 
 export type BookErrorCode = (typeof BOOK_ERROR_CODES)[number];

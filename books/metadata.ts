@@ -26,10 +26,14 @@ export function normalizeMetadataValue(value: unknown): string | null {
   return collapseWhitespace(value.replaceAll('\0', '')).slice(0, MAX_METADATA_LENGTH) || null;
 }
 
-/** Returns a BCP 47 tag, or null for a malformed tag and for `und` (undetermined). */
+/** Returns a BCP 47 tag, or null for a malformed tag, `und` (undetermined) and `zxx` (no language). */
 export function normalizeLanguageTag(value: unknown): string | null {
   const tag = normalizeMetadataValue(value)?.replaceAll('_', '-');
-  return tag && /^(?!und$)[a-z]{2,3}(-[a-z0-9]{1,8})*$/i.test(tag) ? tag : null;
+  return tag && /^(?!und$|zxx$)[a-z]{2,3}(-[a-z0-9]{1,8})*$/i.test(tag) ? tag : null;
+}
+
+export function isRightToLeftLanguage(language: string | null): boolean {
+  return /^(ar|he|fa|ur|yi|ps|sd|dv|ug)(-|$)/i.test(language ?? '');
 }
 
 /** Returns `declaredTitle`, or a title derived from `fileName` when it is missing or an editor's default. */

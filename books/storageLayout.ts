@@ -3,6 +3,8 @@ export const CACHE_VERSION_NAME = 'v1';
 
 export const BOOKS_ROOT = 'books';
 export const STAGING_ROOT = 'staging';
+/** Copies of the files in the import queue. Unlike staged files, they survive a restart. */
+export const INBOX_ROOT = 'inbox';
 export const CACHE_ROOT = 'cache';
 export const RUNTIME_ROOT = 'runtime';
 export const DOWNLOADS_ROOT = 'downloads';
@@ -12,7 +14,17 @@ export const PREPARED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/prepared`;
 export const UNPACKED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/unpacked`;
 
 /** Top-level directories whose content can be rebuilt or downloaded again. They stay out of iCloud backups. */
-export const DERIVED_DATA_ROOTS = [CACHE_ROOT, DOWNLOADS_ROOT, MODELS_ROOT, RUNTIME_ROOT, STAGING_ROOT];
+export const DERIVED_DATA_ROOTS = [
+  CACHE_ROOT,
+  INBOX_ROOT,
+  DOWNLOADS_ROOT,
+  MODELS_ROOT,
+  RUNTIME_ROOT,
+  STAGING_ROOT,
+];
+
+/** The original of a converted TXT, kept in its book directory so that it can be decoded again. */
+export const TEXT_SOURCE_FILE_NAME = 'source.txt';
 
 /** Returns the paths of one book's files, relative to the storage root. */
 export function getBookPaths(bookId: string) {

@@ -1,8 +1,8 @@
 import type { ArchiveReader } from '@/books/archive';
 import { BookError } from '@/books/errors';
+import { assertWithinLimit, MAX_TEXT_BYTES } from '@/books/limits';
 import { decodeMarkup } from '@/books/xml/decodeMarkup';
 import { findElements, parseXml, type XmlElement } from '@/books/xml/parseXml';
-import { getErrorMessage } from '@/utils/codedError';
 import { getParentPath } from '@/utils/paths';
 
 export interface ContainerFile {
@@ -72,16 +72,12 @@ export class EpubContainer {
   }
 
   async readText(file: ContainerFile): Promise<string> {
+    assertWithinLimit('textTooLarge', file.size, MAX_TEXT_BYTES);
     return decodeMarkup(await this.archive.readEntry(file.path));
   }
 
   async readXml(file: ContainerFile): Promise<XmlElement> {
-    const text = await this.readText(file);
-    try {
-      return parseXml(text);
-    } catch (error) {
-      throw new BookError('invalidPackage', `Cannot parse ${file.path}: ${getErrorMessage(error)}`);
-    }
+    return parseXml(await this.readText(file), 'invalidPackage');
   }
 
   async findPackageFile(): Promise<ContainerFile> {

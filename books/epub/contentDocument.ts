@@ -73,8 +73,12 @@ function removeMetadataElements(parent: Element): void {
   parent.children.filter(isTag).forEach(removeMetadataElements);
 }
 
+export function isRasterImage({ mediaType }: ManifestItem): boolean {
+  return mediaType.startsWith('image/') && !mediaType.includes('svg');
+}
+
 async function readTopLevelNodes(publication: Publication, item: ManifestItem): Promise<ChildNode[]> {
-  if (item.mediaType.startsWith('image/') && !item.mediaType.includes('svg')) {
+  if (isRasterImage(item)) {
     return [new Element('img', { src: encodePath(getBaseName(item.file.path)), alt: '' })];
   }
   return parseHtml(await publication.container.readText(item.file)).children;

@@ -1,7 +1,12 @@
 import type { ArchiveReader } from '@/books/archive';
 import { BookError } from '@/books/errors';
 import type { PageSpread } from '@/books/manifest';
-import { normalizeLanguageTag, normalizeMetadataValue, type BookMetadata } from '@/books/metadata';
+import {
+  isRightToLeftLanguage,
+  normalizeLanguageTag,
+  normalizeMetadataValue,
+  type BookMetadata,
+} from '@/books/metadata';
 import { findElements, getTextContent, type XmlElement } from '@/books/xml/parseXml';
 
 import { EpubContainer, type ContainerFile } from './container';
@@ -39,7 +44,6 @@ export interface Publication {
   readonly obfuscatedFonts: ReadonlyMap<ContainerFile, FontObfuscation>;
 }
 
-const RIGHT_TO_LEFT_LANGUAGE = /^(ar|he|fa|ur|yi|ps|sd|dv|ug)(-|$)/i;
 const CONTENT_DOCUMENT_TYPE = /html|svg/;
 
 /** Follows the fallback chain of `item` to the first item whose media type matches `supportedType`. */
@@ -123,7 +127,7 @@ function readSpine(packageDocument: XmlElement, itemsById: Publication['itemsByI
 function readDirection(packageDocument: XmlElement, language: string | null): 'ltr' | 'rtl' {
   const direction = findElements(packageDocument, 'spine')[0]?.attributes['page-progression-direction'];
   if (direction === 'ltr' || direction === 'rtl') return direction;
-  return RIGHT_TO_LEFT_LANGUAGE.test(language ?? '') ? 'rtl' : 'ltr';
+  return isRightToLeftLanguage(language) ? 'rtl' : 'ltr';
 }
 
 /** Reads the package document of an EPUB 2 or EPUB 3 archive. Throws a BookError for DRM. */

@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
 /** Decodes XML, XHTML or CSS bytes and normalizes line endings, as an XML processor does. */

@@ -1,7 +1,19 @@
-import { isCDATA, isTag, isText, Text, type ChildNode, type Document, type ParentNode } from 'domhandler';
+import {
+  DomHandler,
+  isCDATA,
+  isTag,
+  isText,
+  Text,
+  type ChildNode,
+  type Document,
+  type ParentNode,
+} from 'domhandler';
 import { findAll } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
-import { parseDocument } from 'htmlparser2';
+import { Parser, type ParserOptions } from 'htmlparser2';
+
+import { BookError } from '@/books/errors';
+import { assertWithinLimit, MAX_NESTING_DEPTH } from '@/books/limits';
 
 const VOID_TAGS = new Set(['br', 'hr', 'img', 'link', 'meta']);
 /** The tags of elements whose end tag is optional in HTML. */
@@ -36,15 +48,40 @@ function decodeEntities(parent: ParentNode): void {
   });
 }
 
+class DepthLimitedHandler extends DomHandler {
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    assertWithinLimit('nestingTooDeep', this.tagStack.length, MAX_NESTING_DEPTH);
+    super.onopentag(name, attributes);
+  }
+}
+
+function parseDocument(markup: string, options: ParserOptions): Document {
+  const handler = new DepthLimitedHandler(undefined, options);
+  new Parser(handler, options).end(markup);
+  return handler.root;
+}
+
+/** Returns null for markup in HTML syntax. */
+function parseAsXhtml(markup: string): Document | null {
+  try {
+    const document = parseDocument(markup, { xmlMode: true, decodeEntities: false });
+    if (hasHtmlSyntax(markup, document)) return null;
+    decodeEntities(document);
+    return document;
+  } catch (error) {
+    // Omitted end tags can exceed the nesting limit in an XML parse alone.
+    if (error instanceof BookError) return null;
+    throw error;
+  }
+}
+
 /**
  * Parses XHTML to the tree that an XML processor builds, which CFIs require, and accepts HTML entities.
  * Markup in HTML syntax is parsed as HTML.
  */
 export function parseHtml(markup: string): Document {
-  const document = parseDocument(markup, { xmlMode: true, decodeEntities: false });
-  if (hasHtmlSyntax(markup, document)) {
-    return parseDocument(markup, { recognizeSelfClosing: true, lowerCaseAttributeNames: false });
-  }
-  decodeEntities(document);
-  return document;
+  return (
+    parseAsXhtml(markup) ??
+    parseDocument(markup, { recognizeSelfClosing: true, lowerCaseAttributeNames: false })
+  );
 }

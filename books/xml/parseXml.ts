@@ -1,6 +1,10 @@
 import { decodeHTMLStrict } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 
+import { BookError, type BookErrorCode } from '@/books/errors';
+import { assertWithinLimit, MAX_NESTING_DEPTH } from '@/books/limits';
+import { getErrorMessage } from '@/utils/codedError';
+
 /** An element whose name and attribute names have no namespace prefix. */
 export interface XmlElement {
   readonly name: string;
@@ -24,6 +28,7 @@ const parser = new XMLParser({
   ignorePiTags: true,
   parseTagValue: false,
   trimValues: false,
+  maxNestedTags: MAX_NESTING_DEPTH,
   // DTD entities stay unexpanded, which bounds the output size. Books also use undeclared HTML entities.
   processEntities: false,
   tagValueProcessor: (_, value) => decodeHTMLStrict(value),
@@ -40,13 +45,27 @@ function convertNode(node: OrderedNode): XmlNode {
   };
 }
 
-/** Returns a document node whose children include the root element of `xml`. */
-export function parseXml(xml: string): XmlElement {
-  return {
-    name: '#document',
-    attributes: {},
-    children: (parser.parse(xml) as OrderedNode[]).map(convertNode),
-  };
+/** Checks the nesting depth of well-formed `xml` without building a tree. */
+export function assertXmlDepth(xml: string): void {
+  let depth = 0;
+  for (const [tag] of xml.matchAll(/<[^<>!?][^<>]*>/g)) {
+    if (tag.startsWith('</')) depth--;
+    else if (!tag.endsWith('/>')) assertWithinLimit('nestingTooDeep', ++depth, MAX_NESTING_DEPTH);
+  }
+}
+
+/** Returns a document node whose children include the root element. Throws `errorCode` for malformed `xml`. */
+export function parseXml(xml: string, errorCode: BookErrorCode): XmlElement {
+  try {
+    return {
+      name: '#document',
+      attributes: {},
+      children: (parser.parse(xml) as OrderedNode[]).map(convertNode),
+    };
+  } catch (error) {
+    assertXmlDepth(xml);
+    throw new BookError(errorCode, `Cannot parse XML: ${getErrorMessage(error)}`);
+  }
 }
 
 export function getChildElements(parent: XmlElement | undefined, name?: string): XmlElement[] {

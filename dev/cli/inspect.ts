@@ -1,14 +1,21 @@
+import { Console } from 'node:console';
 import { parseArgs } from 'node:util';
 
 import { inspectFile } from './inspectFile';
 
+// Standard output holds only the reports, also when a library logs.
+globalThis.console = new Console(process.stderr);
+
 async function printReports(): Promise<void> {
-  const { positionals: files } = parseArgs({ allowPositionals: true });
+  const { positionals: files, values } = parseArgs({
+    allowPositionals: true,
+    options: { epub: { type: 'string' } },
+  });
   if (files.length === 0) {
-    console.error('Usage: npm run -s inspect -- FILE...');
+    console.error('Usage: npm run -s inspect -- [--epub DIR] FILE...');
     process.exitCode = 2;
   }
-  for (const file of files) console.log(JSON.stringify(await inspectFile(file)));
+  for (const file of files) process.stdout.write(`${JSON.stringify(await inspectFile(file, values.epub))}\n`);
 }
 
 void printReports();

@@ -1,18 +1,21 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { createInstance } from 'i18next';
+
 import { OBJECT_CHARACTER } from '@/books/text/types';
 import { installNodeAdapters } from '@/dev/node/nodeDevice';
-import { classifyImportError } from '@/features/import/services/importFailure';
+import { classifyImportError, formatImportFailure } from '@/features/import/services/importFailure';
 import { importFile } from '@/features/import/services/importFile';
 import englishStrings from '@/locales/en.json';
 import { iterateSections } from '@/services/content/bookText';
 import { waitForPreparation } from '@/services/content/preparationQueue';
 import { loadManifest } from '@/services/content/preparedFiles';
 import { closeLibraryDatabase } from '@/services/database';
-import { findBook } from '@/services/library/books';
+import { getAdapter } from '@/services/device';
+import { findBook, type Book } from '@/services/library/books';
 import { openLibrary } from '@/services/library/openLibrary';
 
 export interface InspectionReport {
@@ -30,11 +33,22 @@ export interface InspectionReport {
   text: string;
 }
 
-async function importAndDescribe(file: string): Promise<InspectionReport> {
+/** The output name keeps the source extension, so that one title in several formats does not collide. */
+async function exportConvertedBook(book: Book, sourceName: string, outputDirectory: string): Promise<void> {
+  if (book.originalFormat === book.format) return;
+  await mkdir(outputDirectory, { recursive: true });
+  await copyFile(
+    new URL(getAdapter('files').getUri(book.filePath)),
+    path.join(outputDirectory, `${sourceName}.epub`),
+  );
+}
+
+async function importAndDescribe(file: string, epubDirectory?: string): Promise<InspectionReport> {
   const pickedFile = { uri: pathToFileURL(file).href, name: path.basename(file), size: null };
   const { book: importedBook } = await importFile({ file: pickedFile, source: 'import' });
   await waitForPreparation();
   const book = findBook(importedBook.id) ?? importedBook;
+  if (epubDirectory) await exportConvertedBook(book, pickedFile.name, epubDirectory);
   const sectionTexts: string[] = [];
   for await (const { text } of iterateSections(book))
     sectionTexts.push(text.replaceAll(OBJECT_CHARACTER, ''));
@@ -46,20 +60,21 @@ async function importAndDescribe(file: string): Promise<InspectionReport> {
     author: book.author || null,
     language: book.language,
     hasCover: book.coverPath !== null,
-    pageCount: book.format === 'pdf' ? book.pageCount : null,
+    pageCount: ['pdf', 'cbz'].includes(book.originalFormat) ? book.pageCount : null,
     hasTextLayer: book.hasTextLayer,
     toc: (await loadManifest(book)).toc.map(({ label, depth }) => ({ label, depth })),
     text: sectionTexts.join('\n'),
   };
 }
 
-function describeFailure(file: string, error: unknown): InspectionReport {
-  const { code } = classifyImportError(error);
-  if (code === 'internal') console.error(error);
+async function describeFailure(file: string, error: unknown): Promise<InspectionReport> {
+  const failure = classifyImportError(error);
+  if (failure.code === 'internal') console.error(error);
+  const t = await createInstance().init({ lng: 'en', resources: { en: { translation: englishStrings } } });
   return {
     file,
-    outcome: code === 'protected' ? 'protected' : 'fails',
-    reason: englishStrings.import.errors[code],
+    outcome: failure.code === 'protected' ? 'protected' : 'fails',
+    reason: formatImportFailure(failure, t),
     title: null,
     author: null,
     language: null,
@@ -72,12 +87,12 @@ function describeFailure(file: string, error: unknown): InspectionReport {
 }
 
 /** Imports `file` into a temporary library with the app's own code and reports the result. */
-export async function inspectFile(file: string): Promise<InspectionReport> {
+export async function inspectFile(file: string, epubDirectory?: string): Promise<InspectionReport> {
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'leafkeep-'));
   installNodeAdapters(rootDirectory);
   await openLibrary();
   try {
-    return await importAndDescribe(file);
+    return await importAndDescribe(file, epubDirectory);
   } catch (error) {
     return describeFailure(file, error);
   } finally {

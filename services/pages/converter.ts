@@ -10,9 +10,19 @@ import { PAGE_TERMINATED_CODE, PageConnection } from './pageConnection';
 
 /** Seconds of foreground time without any message, after which the page is considered hung. */
 const INACTIVITY_TIMEOUT_SECONDS = 120;
+const COPY_BUFFER_BYTES = 4 * 1024 * 1024;
 
 export const converterConnection = new PageConnection('converter', converterMethods, converterHostMethods, {
   ...fileRangeHandlers,
+  async appendOutput({ path, isFirst, base64, range }) {
+    const files = getAdapter('files');
+    await files.writeFile(path, base64, { encoding: 'base64', append: !isFirst });
+    for (let copiedBytes = 0; range && copiedBytes < range.length; copiedBytes += COPY_BUFFER_BYTES) {
+      const length = Math.min(range.length - copiedBytes, COPY_BUFFER_BYTES);
+      const bytes = await files.readBytes(range.path, range.offset + copiedBytes, length);
+      await files.writeFile(path, bytes, { append: true });
+    }
+  },
   async writeFileChunk({ path, writeId, content, encoding, isFirst, isLast }) {
     const files = getAdapter('files');
     const temporaryPath = `${STAGING_ROOT}/converter-${writeId}.part`;

@@ -9,7 +9,7 @@ const JPEG_QUALITY = 0.85;
 
 type ImageSource = HTMLCanvasElement | HTMLImageElement;
 
-function scaleImage(
+export function scaleImage(
   environment: ConverterEnvironment,
   source: ImageSource,
   maxLength: number,
@@ -30,13 +30,18 @@ export function getCanvasContext(canvas: HTMLCanvasElement): CanvasRenderingCont
   return context;
 }
 
+/** Returns base64. */
+export function encodeJpeg(canvas: HTMLCanvasElement): string {
+  const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+}
+
 export function writeJpegFile(
   environment: ConverterEnvironment,
   canvas: HTMLCanvasElement,
   path: string,
 ): Promise<void> {
-  const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
-  return writeBase64File(environment.host, path, dataUrl.slice(dataUrl.indexOf(',') + 1));
+  return writeBase64File(environment.host, path, encodeJpeg(canvas));
 }
 
 /** Writes `source` to `directory` as a cover and a thumbnail in JPEG format. */

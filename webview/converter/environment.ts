@@ -16,3 +16,7 @@ export interface ConverterEnvironment {
   /** Rejects when `bytes` is not a supported image. */
   decodeImage(bytes: Uint8Array, mediaType: string): Promise<HTMLImageElement>;
 }
+
+export async function readJsonFile<Value>(environment: ConverterEnvironment, path: string): Promise<Value> {
+  return JSON.parse(new TextDecoder().decode(await environment.readFile(path)));
+}

@@ -1,4 +1,5 @@
 import type { ArchiveEntry, ArchiveReader } from '@/books/archive';
+import { checkEpubLimits } from '@/books/epub/checkLimits';
 import { iterateCoverCandidates } from '@/books/epub/cover';
 import { prepareEpub, restoreSection } from '@/books/epub/prepareEpub';
 import { openPublication, type Publication } from '@/books/epub/publication';
@@ -8,7 +9,7 @@ import { getBookPaths } from '@/books/storageLayout';
 import type { RpcHandlers } from '@/utils/rpc';
 
 import { writeCoverFiles } from './covers';
-import type { ConverterEnvironment } from './environment';
+import { readJsonFile, type ConverterEnvironment } from './environment';
 import { writeJsonFile } from './output';
 import type { converterMethods } from './protocol';
 
@@ -17,20 +18,16 @@ const MIN_COVER_LENGTH = 100;
 
 type EpubHandlers = Pick<
   RpcHandlers<typeof converterMethods>,
-  'inspectEpub' | 'prepareEpub' | 'restoreEpubSection'
+  'checkEpubLimits' | 'inspectEpub' | 'prepareEpub' | 'restoreEpubSection'
 >;
 
 export function createEpubHandlers(environment: ConverterEnvironment): EpubHandlers {
   const writeJson = (path: string, value: unknown) => writeJsonFile(environment.host, path, value);
 
-  async function readJson<Value>(path: string): Promise<Value> {
-    return JSON.parse(new TextDecoder().decode(await environment.readFile(path)));
-  }
-
   async function openArchive(bookId: string): Promise<ArchiveReader> {
     const { archiveEntries, archiveDirectory } = getBookPaths(bookId);
     return {
-      entries: await readJson<ArchiveEntry[]>(archiveEntries),
+      entries: await readJsonFile<ArchiveEntry[]>(environment, archiveEntries),
       readEntry: (path) => environment.readFile(`${archiveDirectory}/${path}`),
     };
   }
@@ -48,6 +45,9 @@ export function createEpubHandlers(environment: ConverterEnvironment): EpubHandl
   }
 
   return {
+    async checkEpubLimits({ bookId }) {
+      await checkEpubLimits(await openPublication(await openArchive(bookId)));
+    },
     async inspectEpub({ bookId, coverDirectory }) {
       const archive = await openArchive(bookId);
       const publication = await openPublication(archive);
@@ -62,7 +62,7 @@ export function createEpubHandlers(environment: ConverterEnvironment): EpubHandl
     },
     async restoreEpubSection({ bookId, sectionIndex }) {
       const publication = await openPublication(await openArchive(bookId));
-      const manifest = await readJson<EpubManifest>(getBookPaths(bookId).manifest);
+      const manifest = await readJsonFile<EpubManifest>(environment, getBookPaths(bookId).manifest);
       await restoreSection(publication, bookId, manifest, sectionIndex, writeJson);
     },
   };

@@ -1,5 +1,6 @@
 import type { RpcHandlers } from '@/utils/rpc';
 
+import { createConversionHandlers } from './conversionHandlers';
 import type { ConverterEnvironment } from './environment';
 import { createEpubHandlers } from './epubHandlers';
 import { createPdfHandlers } from './pdfHandlers';
@@ -8,5 +9,9 @@ import type { converterMethods } from './protocol';
 export function createConverterHandlers(
   environment: ConverterEnvironment,
 ): RpcHandlers<typeof converterMethods> {
-  return { ...createEpubHandlers(environment), ...createPdfHandlers(environment) };
+  return {
+    ...createConversionHandlers(environment),
+    ...createEpubHandlers(environment),
+    ...createPdfHandlers(environment),
+  };
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { CONVERTED_FORMATS } from '@/books/detectFormat';
+import { TEXT_ENCODINGS } from '@/books/formats/txt/encodings';
 import { bookMetadataSchema } from '@/books/metadata';
 import type { RpcMethods } from '@/utils/rpc';
 import { fileRangeMethods, storagePathSchema, storedFileSchema } from '@/webview/shared/protocol';
@@ -9,6 +11,10 @@ export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
 
 const bookId = z.uuid();
 const index = z.int().nonnegative();
+const textEncoding = z.enum(TEXT_ENCODINGS);
+const stagingPath = storagePathSchema.regex(/^staging\//);
+/** An extracted file keeps its name from the archive, so any character is valid, but no `..` segment. */
+const importedFilePath = z.string().regex(/^(?!.*\/\.\.(\/|$))(inbox|staging)\//s);
 
 const inspectionSchema = bookMetadataSchema.extend({
   /** True when the cover and the thumbnail were written to `coverDirectory`. */
@@ -22,6 +28,28 @@ export type BookInspection = z.infer<typeof inspectionSchema>;
 
 /** Calls from the app to the converter page. The EPUB methods read the book's extracted archive. */
 export const converterMethods = {
+  convertToEpub: {
+    params: z.object({
+      format: z.enum(CONVERTED_FORMATS),
+      /** The file or, for a ZIP, the directory that it was extracted to. */
+      sourcePath: storagePathSchema,
+      /** For a ZIP, a JSON file that lists its entries. */
+      entriesPath: storagePathSchema.optional(),
+      outputPath: stagingPath,
+      fileName: z.string(),
+      identifier: z.string(),
+      encoding: textEncoding.optional(),
+    }),
+    result: z.void(),
+  },
+  previewEncodings: {
+    params: storagePathSchema,
+    result: z.object({
+      detectedEncoding: textEncoding,
+      previews: z.array(z.object({ encoding: textEncoding, text: z.string() })),
+    }),
+  },
+  checkEpubLimits: { params: z.object({ bookId }), result: z.void() },
   inspectEpub: { params: z.object({ bookId, coverDirectory: storagePathSchema }), result: inspectionSchema },
   prepareEpub: {
     params: z.object({ bookId }),
@@ -46,6 +74,16 @@ export const converterMethods = {
 /** Calls from the converter page to the app. */
 export const converterHostMethods = {
   ...fileRangeMethods,
+  /** Appends `base64` and then `range` to `path`. The first call replaces an existing file. */
+  appendOutput: {
+    params: z.object({
+      path: stagingPath,
+      isFirst: z.boolean(),
+      base64: z.string(),
+      range: z.object({ path: importedFilePath, offset: index, length: index }).optional(),
+    }),
+    result: z.void(),
+  },
   /** Appends to a temporary file, which is renamed to `path` after the last chunk. */
   writeFileChunk: {
     params: z.object({

@@ -15,7 +15,7 @@ export type StoredFile = z.infer<typeof storedFileSchema>;
 export const fileRangeMethods = {
   createRangeFile: {
     params: z.object({
-      path: storagePathSchema.regex(/^(books|staging)\//),
+      path: storagePathSchema.regex(/^(books|inbox|staging)\//),
       offset: z.int().nonnegative(),
       length: z.int().positive(),
     }),

@@ -9,6 +9,7 @@ import { Text, type ContentColor } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { useBook } from '@/services/library/books';
 
+import { formatImportFailure } from '../services/importFailure';
 import { retryJob, type DuplicateAction, type ImportJob, type ImportJobState } from '../services/importQueue';
 
 const STATUS_STYLES: Record<ImportJobState['status'], { icon: IconName; color: ContentColor }> = {
@@ -49,7 +50,7 @@ export function ImportJobRow({ job, onResolveDuplicate }: ImportJobRowProps) {
           </Text>
           <Text variant="caption" color={color}>
             {state.status === 'failed'
-              ? t(`import.errors.${state.failure.code}`)
+              ? formatImportFailure(state.failure, t)
               : t(`import.status.${state.status}`)}
           </Text>
         </View>

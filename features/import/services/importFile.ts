@@ -1,18 +1,15 @@
-import { detectFormat, type SourceFormat } from '@/books/detectFormat';
-import { BookError } from '@/books/errors';
+import { assertWithinLimit, MAX_FILE_BYTES } from '@/books/limits';
 import { resolveTitle } from '@/books/metadata';
 import { getBookPaths } from '@/books/storageLayout';
 import { enqueuePreparation } from '@/services/content/preparationQueue';
-import { ensureArchiveExtracted } from '@/services/content/unpackedBooks';
 import { getAdapter } from '@/services/device';
 import type { PickedFile } from '@/services/device/system';
 import { runJournaled } from '@/services/library/bookFiles';
 import { findBookByContent, insertBook, type Book } from '@/services/library/books';
-import { converter } from '@/services/pages/converter';
 import { CodedError, getErrorMessage, isStorageFullError } from '@/utils/codedError';
-import { getParentPath } from '@/utils/paths';
-import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME, type BookInspection } from '@/webview/converter/protocol';
-import type { StoredFile } from '@/webview/shared/protocol';
+import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from '@/webview/converter/protocol';
+
+import { stageBook } from './stageBook';
 
 export interface ImportRequest {
   readonly file: PickedFile;
@@ -20,61 +17,69 @@ export interface ImportRequest {
   readonly allowDuplicate?: boolean;
 }
 
+interface ImportOptions {
+  /** An existing copy of the file in the app's storage. A successful import can move it. */
+  readonly localCopyPath?: string;
+  /** Keeps the book out of the library when it aborts before the book is stored. */
+  readonly signal?: AbortSignal;
+}
+
 /** For `duplicate`, `book` is the book with the same content that is already in the library. */
 export type ImportResult = { outcome: 'imported' | 'duplicate'; book: Book };
 
-async function inspectBookFile(
-  bookId: string,
-  format: SourceFormat,
-  file: StoredFile,
-): Promise<BookInspection> {
-  const coverDirectory = getParentPath(file.path);
-  if (format === 'pdf') return converter.inspectPdf({ file, coverDirectory });
-  await ensureArchiveExtracted(bookId, file.path).catch((error: unknown) => {
-    throw isStorageFullError(error) ? error : new BookError('damagedArchive', getErrorMessage(error));
-  });
-  return converter.inspectEpub({ bookId, coverDirectory });
+export async function copyPickedFile(file: PickedFile, destinationPath: string): Promise<void> {
+  assertWithinLimit('fileTooLarge', file.size ?? 0, MAX_FILE_BYTES);
+  await getAdapter('files')
+    .copyFromUri(file.uri, destinationPath)
+    .catch((error: unknown) => {
+      throw isStorageFullError(error) ? error : new CodedError('unreadableFile', getErrorMessage(error));
+    });
+}
+
+function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CodedError('canceled', 'The import was aborted');
 }
 
 /** Stages the files, renames their directory, and inserts the row last. A failure leaves no file behind. */
-function storeBook({ file, source, allowDuplicate }: ImportRequest): Promise<ImportResult> {
+function storeBook(
+  { file, source, allowDuplicate }: ImportRequest,
+  { localCopyPath, signal }: ImportOptions,
+): Promise<ImportResult> {
   const files = getAdapter('files');
   const id = getAdapter('random').createUuid();
   return runJournaled(id, async (stagingDirectory) => {
-    const sourcePath = `${stagingDirectory}/source`;
-    await files.copyFromUri(file.uri, sourcePath).catch((error: unknown) => {
-      throw isStorageFullError(error) ? error : new CodedError('unreadableFile', getErrorMessage(error));
-    });
-    const [fileSize, contentHash] = await Promise.all([
-      files.getSize(sourcePath),
-      files.hashFile(sourcePath),
-    ]);
+    const sourcePath = localCopyPath ?? `${stagingDirectory}/source`;
+    if (!localCopyPath) await copyPickedFile(file, sourcePath);
+    const fileSize = await files.getSize(sourcePath);
+    assertWithinLimit('fileTooLarge', fileSize, MAX_FILE_BYTES);
+    const contentHash = await files.hashFile(sourcePath);
     const existingBook = findBookByContent(fileSize, contentHash);
     if (existingBook && !allowDuplicate) return { outcome: 'duplicate', book: existingBook };
 
-    const format = await detectFormat({
-      readBytes: (offset, length) => files.readBytes(sourcePath, offset, length),
-      listEntries: () => getAdapter('archives').listEntries(sourcePath),
+    assertNotAborted(signal);
+    const sourceFile = { path: sourcePath, size: fileSize };
+    const staged = await stageBook({
+      bookId: id,
+      stagingDirectory,
+      sourceFile,
+      fileName: file.name,
+      contentHash,
     });
-    const fileName = `book.${format}`;
-    await files.movePath(sourcePath, `${stagingDirectory}/${fileName}`);
-    const inspection = await inspectBookFile(id, format, {
-      path: `${stagingDirectory}/${fileName}`,
-      size: fileSize,
-    });
+    assertNotAborted(signal);
 
     const { bookDirectory } = getBookPaths(id);
+    const format = staged.originalFormat === 'pdf' ? 'pdf' : 'epub';
     const now = Date.now();
     const book: Book = {
       id,
-      title: resolveTitle(inspection.title, file.name),
-      author: inspection.author ?? '',
-      language: inspection.language,
+      title: resolveTitle(staged.title, file.name),
+      author: staged.author ?? '',
+      language: staged.language,
       format,
-      originalFormat: format,
-      filePath: `${bookDirectory}/${fileName}`,
-      coverPath: inspection.hasCover ? `${bookDirectory}/${COVER_FILE_NAME}` : null,
-      thumbnailPath: inspection.hasCover ? `${bookDirectory}/${THUMBNAIL_FILE_NAME}` : null,
+      originalFormat: staged.originalFormat,
+      filePath: `${bookDirectory}/book.${format}`,
+      coverPath: staged.hasCover ? `${bookDirectory}/${COVER_FILE_NAME}` : null,
+      thumbnailPath: staged.hasCover ? `${bookDirectory}/${THUMBNAIL_FILE_NAME}` : null,
       fileSize,
       contentHash,
       addedAt: now,
@@ -83,11 +88,14 @@ function storeBook({ file, source, allowDuplicate }: ImportRequest): Promise<Imp
       progress: 0,
       location: '',
       locationUpdatedAt: null,
-      pageCount: inspection.pageCount,
-      hasTextLayer: inspection.hasTextLayer,
+      pageCount: staged.pageCount,
+      hasTextLayer: staged.hasTextLayer,
       isDrmFree: true,
       source,
     };
+    if (staged.keptSourceName)
+      await files.movePath(sourcePath, `${stagingDirectory}/${staged.keptSourceName}`);
+    else if (!localCopyPath) await files.deletePath(sourcePath);
     await files.movePath(stagingDirectory, bookDirectory);
     await insertBook(book);
     return { outcome: 'imported', book };
@@ -95,8 +103,8 @@ function storeBook({ file, source, allowDuplicate }: ImportRequest): Promise<Imp
 }
 
 /** Adds one file to the library. The book is usable on return, and is prepared in the background. */
-export async function importFile(request: ImportRequest): Promise<ImportResult> {
-  const result = await storeBook(request);
+export async function importFile(request: ImportRequest, options: ImportOptions = {}): Promise<ImportResult> {
+  const result = await storeBook(request, options);
   if (result.outcome === 'imported') enqueuePreparation(result.book.id);
   return result;
 }

@@ -1,0 +1,44 @@
+import type { ConvertedFormat } from '@/books/detectFormat';
+import { resolveTitle } from '@/books/metadata';
+import type { BookDocument } from '@/books/writer/document';
+import type { EpubDocument } from '@/books/writer/streamEpub';
+
+import { readCbz } from './cbz';
+import { detectLanguage } from './detectLanguage';
+import { readFb2 } from './fb2/readFb2';
+import { readMobi } from './mobi/readMobi';
+import { readOdt } from './odt/readOdt';
+import { readRtf } from './rtf/readRtf';
+import type { BookSource } from './source';
+import { readTxt } from './txt/readTxt';
+
+const READERS: Record<ConvertedFormat, (source: BookSource) => Promise<BookDocument>> = {
+  azw3: readMobi,
+  cbz: readCbz,
+  // mammoth is slow to initialize, so it is loaded on first use.
+  docx: async (source) => (await import('./docx/readDocx')).readDocx(source),
+  fb2: readFb2,
+  mobi: readMobi,
+  odt: readOdt,
+  rtf: readRtf,
+  txt: readTxt,
+};
+
+/** Reads `source`, and completes the metadata that an EPUB requires. */
+export async function readDocument(
+  format: ConvertedFormat,
+  source: BookSource,
+  { fileName, identifier }: { fileName: string; identifier: string },
+): Promise<EpubDocument> {
+  const book = await READERS[format](source);
+  const { title, author, language } = book.metadata;
+  return {
+    ...book,
+    metadata: {
+      identifier,
+      title: resolveTitle(title, fileName),
+      author: /^unknown$/i.test(author ?? '') ? null : author,
+      language: language ?? (await detectLanguage(book.chapters)),
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { detectFormat, type DetectedFormat, type SourceFormat } from '@/books/detectFormat';
+import { TEXT_SOURCE_FILE_NAME } from '@/books/storageLayout';
+import { ensureArchiveExtracted } from '@/services/content/unpackedBooks';
+import { getAdapter } from '@/services/device';
+import { converter } from '@/services/pages/converter';
+import { sumBy } from '@/utils/arrays';
+import type { BookInspection } from '@/webview/converter/protocol';
+import type { StoredFile } from '@/webview/shared/protocol';
+
+import { convertFile, rethrowExtractionError } from './convertFile';
+
+interface StagingRequest {
+  readonly bookId: string;
+  readonly stagingDirectory: string;
+  readonly sourceFile: StoredFile;
+  readonly fileName: string;
+  readonly contentHash: string;
+}
+
+export interface StagedBook extends BookInspection {
+  readonly originalFormat: SourceFormat;
+  /** The name under which the source file belongs in the book directory. Null when it is not kept. */
+  readonly keptSourceName: string | null;
+}
+
+/** Refuses an archive that cannot fit, instead of filling the disk first. */
+async function assertSpaceForExtraction({ entries }: DetectedFormat): Promise<void> {
+  if (!entries) return;
+  const requiredBytes = sumBy(entries, ({ size }) => size);
+  const freeBytes = await getAdapter('files').getFreeBytes();
+  if (requiredBytes > freeBytes)
+    throw new Error(`Not enough space: ${requiredBytes} bytes exceed ${freeBytes}`);
+}
+
+/** Writes the cover and, for a format that is converted, `book.epub` to `stagingDirectory`. */
+export async function stageBook({
+  bookId,
+  stagingDirectory,
+  ...source
+}: StagingRequest): Promise<StagedBook> {
+  const { sourceFile, fileName } = source;
+  const detectedFormat = await detectFormat({
+    fileName,
+    readBytes: (offset, length) => getAdapter('files').readBytes(sourceFile.path, offset, length),
+    listEntries: () => getAdapter('archives').listEntries(sourceFile.path),
+  });
+  await assertSpaceForExtraction(detectedFormat);
+  const { format, entries } = detectedFormat;
+  if (format === 'pdf') {
+    const inspection = await converter.inspectPdf({ file: sourceFile, coverDirectory: stagingDirectory });
+    return { ...inspection, originalFormat: format, keptSourceName: 'book.pdf' };
+  }
+
+  const epubPath = format === 'epub' ? sourceFile.path : `${stagingDirectory}/book.epub`;
+  if (format !== 'epub') await convertFile({ ...source, format, entries, outputPath: epubPath });
+  await ensureArchiveExtracted(bookId, epubPath).catch(rethrowExtractionError);
+  if (format === 'epub') await converter.checkEpubLimits({ bookId });
+  return {
+    ...(await converter.inspectEpub({ bookId, coverDirectory: stagingDirectory })),
+    originalFormat: format,
+    keptSourceName: format === 'epub' ? 'book.epub' : format === 'txt' ? TEXT_SOURCE_FILE_NAME : null,
+  };
+}
