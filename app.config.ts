@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { DOCUMENT_TYPES } from './constants/documentTypes';
 import { themeColors } from './constants/tokens';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -28,7 +29,8 @@ const NATIVE_LOCALES = Object.fromEntries(
   ]),
 );
 
-const BOOK_MIME_TYPES = ['application/epub+zip', 'application/pdf'];
+/** Many Android providers report MOBI, AZW3 and FB2 files as `application/octet-stream`. */
+const BOOK_MIME_TYPES = [...DOCUMENT_TYPES.flatMap(({ mimeTypes }) => mimeTypes), 'application/octet-stream'];
 
 const REQUIRED_REASON_CODES = {
   // Free space is checked before an import or a download, and shown to the user.
@@ -56,6 +58,21 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: true,
     infoPlist: {
+      CFBundleDocumentTypes: DOCUMENT_TYPES.map(({ name, identifier }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: [identifier],
+      })),
+      UTImportedTypeDeclarations: DOCUMENT_TYPES.filter(({ extensions }) => extensions).map((type) => ({
+        UTTypeIdentifier: type.identifier,
+        UTTypeDescription: type.name,
+        UTTypeConformsTo: ['public.data', 'public.content'],
+        UTTypeTagSpecification: {
+          'public.filename-extension': type.extensions,
+          'public.mime-type': type.mimeTypes,
+        },
+      })),
       NSLocalNetworkUsageDescription: en.permissions.localNetwork,
     },
     privacyManifests: {
@@ -71,6 +88,13 @@ const config: ExpoConfig = {
   android: {
     package: 'app.leafkeep.reader',
     versionCode: 1,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: BOOK_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: getImagePath('adaptive-foreground'),
       backgroundImage: getImagePath('adaptive-background'),
@@ -123,7 +147,8 @@ const config: ExpoConfig = {
       {
         android: {
           enabled: true,
-          singleShareMimeTypes: BOOK_MIME_TYPES,
+          // For a single `text/plain` share, expo-sharing reports the message text and drops the file.
+          singleShareMimeTypes: BOOK_MIME_TYPES.filter((mimeType) => mimeType !== 'text/plain'),
           multipleShareMimeTypes: BOOK_MIME_TYPES,
         },
       },

@@ -8,6 +8,7 @@ import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
+import { incomingFiles } from './incomingFiles';
 import { inference } from './inference';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
@@ -32,6 +33,7 @@ export function createPhoneDevice(): Device {
     files,
     haptics,
     imagePicker,
+    incomingFiles,
     inference,
     lifecycle,
     localization,

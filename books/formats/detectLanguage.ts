@@ -5,8 +5,8 @@ import { getPlainText } from '@/books/xml/markupTree';
 const EXCERPT_COUNT = 10;
 const EXCERPT_LENGTH = 200;
 const SAMPLED_BLOCK_COUNT = 200;
-/** Trigram statistics of a shorter text are mostly wrong. */
-const MIN_TEXT_LENGTH = 80;
+/** Trigram statistics of a shorter text are often wrong. A script such as Han or Thai needs no statistics. */
+const MIN_TEXT_LENGTH = 150;
 
 /** Returns a BCP 47 tag, or `und`. It samples the whole book, because front matter is often in English. */
 export async function detectLanguage(chapters: readonly DocumentChapter[]): Promise<string> {
@@ -20,7 +20,9 @@ export async function detectLanguage(chapters: readonly DocumentChapter[]): Prom
   const excerpts = Array.from({ length: EXCERPT_COUNT }, (_, index) =>
     text.slice(index * excerptStep, index * excerptStep + EXCERPT_LENGTH),
   );
+  const sample = excerpts.join('');
+  const minLength = /\p{Lo}{5}/u.test(sample) ? 0 : MIN_TEXT_LENGTH;
   const { franc } = await import('franc-min');
   // Canonicalization maps ISO 639-3 codes to their two-letter equivalents.
-  return new Intl.Locale(franc(excerpts.join(''), { minLength: MIN_TEXT_LENGTH })).toString();
+  return new Intl.Locale(franc(sample, { minLength })).toString();
 }

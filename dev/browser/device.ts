@@ -12,6 +12,7 @@ import type { Device } from '@/services/device';
 import { createBackButton } from './backButton';
 import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
+import { incomingFiles } from './incomingFiles';
 import { inference } from './inference';
 import { brightness, screenReader, volumeKeys } from './readerHardware';
 import { sharing } from './sharing';
@@ -27,6 +28,7 @@ export function createBrowserDevice(): Device {
     filePicker,
     haptics,
     imagePicker,
+    incomingFiles,
     inference,
     lifecycle,
     localization,

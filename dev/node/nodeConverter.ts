@@ -8,6 +8,7 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { getAdapter } from '@/services/device';
 import { converterConnection } from '@/services/pages/converter';
 import { createRpcClient, createRpcEndpoint, type RpcEndpoint } from '@/utils/rpc';
+import { runConversion } from '@/webview/converter/conversion';
 import { createConverterHandlers } from '@/webview/converter/handlers';
 import { converterHostMethods, converterMethods } from '@/webview/converter/protocol';
 import { PAGE_READY_MESSAGE, type StoredFile } from '@/webview/shared/protocol';
@@ -34,6 +35,7 @@ function startConverterPage(): void {
   const handlers = createConverterHandlers({
     host: createRpcClient(converterHostMethods, (method, params) => endpoint.callMethod(method, params)),
     readFile: readStoredFile,
+    runConversion,
     openPdf,
     createCanvas: (width, height) => createCanvas(width, height) as unknown as HTMLCanvasElement,
     decodeImage: async (bytes) => (await loadImage(bytes)) as unknown as HTMLImageElement,

@@ -24,12 +24,39 @@ function getPdfParams(book: Book) {
   return { bookId: book.id, file: { path: book.filePath, size: book.fileSize } };
 }
 
+async function writePreparedFiles(book: Book): Promise<void> {
+  await ensureArchiveExtracted(book.id, book.filePath);
+  await updateBook(book.id, await converter.prepareEpub({ bookId: book.id }));
+}
+
 /** Writes every prepared file of an EPUB and stores the page count that results. */
 export function prepareEpub(book: Book): Promise<void> {
-  return runEpubPreparation(book.id, async () => {
-    await ensureArchiveExtracted(book.id, book.filePath);
-    await updateBook(book.id, await converter.prepareEpub({ bookId: book.id }));
-  });
+  return runEpubPreparation(book.id, () => writePreparedFiles(book));
+}
+
+async function deleteDerivedData(bookId: string): Promise<void> {
+  const { manifest, archiveEntries, preparedDirectory, unpackedDirectory } = getBookPaths(bookId);
+  // The first two mark their directories as complete.
+  for (const path of [manifest, archiveEntries, preparedDirectory, unpackedDirectory]) {
+    await getAdapter('files').deletePath(path);
+  }
+  for (const path of [...parsedFiles.keys()]) {
+    if (path.startsWith(preparedDirectory)) parsedFiles.delete(path);
+  }
+}
+
+/** Replaces the file of `book` with the EPUB at `epubPath`, and prepares it again. */
+export async function replaceEpub(book: Book, epubPath: string): Promise<void> {
+  let isReplaced = false;
+  // While a preparation of the old file is running, the call waits for that one instead of starting the task.
+  while (!isReplaced) {
+    await runEpubPreparation(book.id, async () => {
+      isReplaced = true;
+      await deleteDerivedData(book.id);
+      await getAdapter('files').movePath(epubPath, book.filePath);
+      await writePreparedFiles(book);
+    });
+  }
 }
 
 /** Rewrites the section file `sectionIndex` of an EPUB after its unpacked files were evicted. */

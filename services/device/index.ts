@@ -4,6 +4,7 @@ import type { Analytics } from './analytics';
 import type { Archives } from './archives';
 import type { FileStore } from './files';
 import type { ImagePicker } from './imagePicker';
+import type { IncomingFiles } from './incomingFiles';
 import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
@@ -24,6 +25,7 @@ export interface Device {
   files: FileStore;
   haptics: Haptics;
   imagePicker: ImagePicker;
+  incomingFiles: IncomingFiles;
   inference: Inference;
   lifecycle: AppLifecycle;
   localization: Localization;

@@ -8,6 +8,8 @@ export interface PickedFile {
 export interface FilePicker {
   /** Returns an empty array when the user cancels. */
   pickFiles(options: { multiple: boolean }): Promise<PickedFile[]>;
+  /** Returns the files of a directory and of its subdirectories that are not hidden, or null when the user cancels. */
+  pickDirectory(): Promise<PickedFile[] | null>;
   /** Frees the temporary copy or handle that the picker created for `file`. */
   releaseFile(file: PickedFile): Promise<void>;
 }

@@ -51,6 +51,8 @@ export interface LibraryExtensionPoints {
   librarySearchSections?: ComponentType<{ query: string }>[];
   /** Docked directly above the tab bar. */
   tabBarAccessories?: ComponentType[];
+  /** Discard what was derived from the text of a book. They run after a TXT is decoded with another encoding. */
+  bookTextChangeTasks?: ((bookId: string) => void | Promise<void>)[];
   /**
    * Stop work on a deleted book and delete its data outside the library database, whose rows cascade.
    * They run after the row is deleted, also for a failed import, and again at startup if interrupted.

@@ -3,6 +3,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { RpcClient } from '@/utils/rpc';
 import type { StoredFile } from '@/webview/shared/protocol';
 
+import type { ConversionParams, ConversionServices } from './conversion';
 import type { converterHostMethods } from './protocol';
 
 export type ConverterHost = RpcClient<typeof converterHostMethods>;
@@ -11,6 +12,7 @@ export type ConverterHost = RpcClient<typeof converterHostMethods>;
 export interface ConverterEnvironment {
   host: ConverterHost;
   readFile(path: string): Promise<Uint8Array>;
+  runConversion(params: ConversionParams, services: ConversionServices): Promise<void>;
   openPdf(file: StoredFile): Promise<PDFDocumentProxy>;
   createCanvas(width: number, height: number): HTMLCanvasElement;
   /** Rejects when `bytes` is not a supported image. */

@@ -18,6 +18,7 @@ const STATUS_STYLES: Record<ImportJobState['status'], { icon: IconName; color: C
   done: { icon: 'checkmark-circle', color: 'success' },
   duplicate: { icon: 'copy-outline', color: 'warning' },
   skipped: { icon: 'play-skip-forward-outline', color: 'tertiary' },
+  canceled: { icon: 'close-circle-outline', color: 'tertiary' },
   failed: { icon: 'alert-circle-outline', color: 'error' },
 };
 

@@ -10,7 +10,12 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
 import { useImportProgress } from '../hooks/useImportProgress';
-import { resolveAllDuplicates, resolveDuplicate, type ImportJob } from '../services/importQueue';
+import {
+  cancelImports,
+  resolveAllDuplicates,
+  resolveDuplicate,
+  type ImportJob,
+} from '../services/importQueue';
 import { closeImportSheet, useImportSheet } from '../services/importSheet';
 import { ImportJobRow } from './ImportJobRow';
 
@@ -48,11 +53,24 @@ function ImportSheet() {
               onPress={() => setAppliesToAll(!appliesToAll)}
             />
           )}
-          <Button
-            variant={isRunning ? 'secondary' : 'primary'}
-            label={t(isRunning ? 'import.hide' : 'common.done')}
-            onPress={closeImportSheet}
-          />
+          {isRunning ? (
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                variant="secondary"
+                label={t('import.cancel')}
+                onPress={cancelImports}
+                className="grow"
+              />
+              <Button
+                variant="secondary"
+                label={t('import.hide')}
+                onPress={closeImportSheet}
+                className="grow"
+              />
+            </View>
+          ) : (
+            <Button label={t('common.done')} onPress={closeImportSheet} />
+          )}
         </>
       }
     >

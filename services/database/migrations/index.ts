@@ -1,6 +1,7 @@
 import { annotationsMigration } from './annotations';
 import { booksMigration } from './books';
 import { libraryMigration } from './library';
+import { pendingImportsMigration } from './pendingImports';
 import { readingPrefsMigration } from './readingPrefs';
 
 /** Migration N is at index N - 1. Append only: a released migration never changes. */
@@ -10,4 +11,5 @@ export const migrations: readonly string[] = [
   libraryMigration,
   readingPrefsMigration,
   annotationsMigration,
+  pendingImportsMigration,
 ];

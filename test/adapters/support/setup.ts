@@ -1,5 +1,6 @@
 // Each library's JavaScript runs unchanged. Only its native module is replaced.
 import { blobUtilModule } from './blobUtilModule';
+import { contentMetadataModule } from './contentMetadataModule';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
@@ -16,6 +17,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 }));
 
 installExpoModules({
+  ContentMetadata: contentMetadataModule,
   ExpoAsset: systemModules.assetModule,
   ExpoBrightness: brightnessModule,
   ExpoCrypto: systemModules.cryptoModule,

@@ -1,0 +1,1 @@
+export const contentMetadataModule = { readMetadata: jest.fn(async () => null) };
