@@ -11,7 +11,10 @@ const EXTRACTION_CONCURRENCY = 8;
 /** Implements Archives with zip.js. `openBlob` returns a lazily read Blob for a storage path. */
 export function createZipArchives(files: FileStore, openBlob: (path: string) => Promise<Blob>): Archives {
   async function readEntries(archivePath: string): Promise<FileEntry[]> {
-    const entries = await new ZipReader(new BlobReader(await openBlob(archivePath))).getEntries();
+    // Like the native library, this lists an unsafe path and refuses only to extract it.
+    const entries = await new ZipReader(new BlobReader(await openBlob(archivePath))).getEntries({
+      filenameValidation: 'tolerant',
+    });
     return entries.filter((entry) => !entry.directory);
   }
 

@@ -1,10 +1,19 @@
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { Platform } from 'react-native';
 
 import { filePicker } from '@/platform/filePicker';
 
-import { convertUriToPath, createCachedFile, createProviderDocument } from './support/sandbox';
+import { fileSystemModule } from './support/fileSystemModule';
+import {
+  cacheDirectory,
+  convertPathToUri,
+  convertUriToPath,
+  createCachedFile,
+  createProviderDocument,
+  documentDirectory,
+} from './support/sandbox';
 import { documentPickerModule } from './support/systemModules';
 
 test('pickFiles returns the picked files, with null for an unknown size', async () => {
@@ -50,4 +59,30 @@ test('releaseFile keeps an original document', async () => {
   await filePicker.releaseFile({ uri });
 
   expect(existsSync(convertUriToPath(uri))).toBe(true);
+});
+
+test('releaseFile deletes the copy that iOS made for "Open with"', async () => {
+  const copyPath = path.join(documentDirectory, 'Inbox/Emma.epub');
+  mkdirSync(path.dirname(copyPath));
+  writeFileSync(copyPath, 'content');
+
+  await filePicker.releaseFile({ uri: convertPathToUri(copyPath) });
+
+  expect(existsSync(copyPath)).toBe(false);
+});
+
+test('pickDirectory lists the files of visible subdirectories', async () => {
+  for (const name of ['Novels', '.trash']) mkdirSync(path.join(cacheDirectory, name));
+  const uri = createCachedFile('Novels/My Book.epub', 'content');
+  createCachedFile('.trash/Old.epub', 'content');
+  fileSystemModule.pickDirectoryAsync.mockResolvedValueOnce({ uri: convertPathToUri(cacheDirectory) });
+
+  expect(await filePicker.pickDirectory()).toEqual([{ uri, name: 'My Book.epub', size: null }]);
+});
+
+test('pickDirectory returns null when the user cancels', async () => {
+  const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+  fileSystemModule.pickDirectoryAsync.mockRejectedValueOnce({ code });
+
+  expect(await filePicker.pickDirectory()).toBeNull();
 });

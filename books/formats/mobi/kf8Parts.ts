@@ -1,5 +1,5 @@
 import { BookError } from '@/books/errors';
-import { getItemAt, sumBy } from '@/utils/arrays';
+import { sumBy } from '@/utils/arrays';
 import { createDataView, hasSignature } from '@/utils/bytes';
 
 import { AnchoredMarkup } from './anchoredMarkup';

@@ -110,6 +110,7 @@ export const fileSystemModule = {
   documentDirectory: convertPathToUri(documentDirectory),
   cacheDirectory: convertPathToUri(cacheDirectory),
   availableDiskSpace: 8_000_000_000,
+  pickDirectoryAsync: jest.fn(),
   info(uri) {
     const stats = readStats(convertUriToPath(uri));
     return { exists: stats !== undefined, isDirectory: stats?.isDirectory() ?? null };
