@@ -53,6 +53,7 @@ export interface EpubManifest extends BaseManifest {
   readonly format: 'epub';
   readonly sections: readonly EpubSection[];
   readonly allowsSpreads: boolean;
+  readonly language: string | null;
 }
 
 /** Each page of a PDF is one section of the text layer. */

@@ -8,6 +8,7 @@ import {
 } from 'css-tree';
 
 import type { ContainerFile } from './container';
+import { CSS_VARIABLES } from './preparedContent';
 import type { ResourceCollector } from './references';
 
 const REM_PER_UNIT: Record<string, number> = { px: 1 / 16, pt: 1 / 12 };
@@ -20,6 +21,10 @@ const REM_PER_KEYWORD: Record<string, number> = {
   'x-large': 1.5,
   'xx-large': 2,
 };
+const ALIGNMENT_VARIABLES = new Map([
+  ['left', CSS_VARIABLES.leftAlignment],
+  ['justify', CSS_VARIABLES.justifiedAlignment],
+]);
 const PREFIXED_PROPERTY =
   /^-(epub|webkit)-(?=writing-mode|text-orientation|text-emphasis|text-align-last|line-break|word-break|text-underline-position)/;
 
@@ -30,14 +35,25 @@ function getRemSize(node: CssNode): number | undefined {
   return remPerUnit && remPerUnit * Number(node.value);
 }
 
-/** Converts absolute text sizes to rem so that they follow the font size setting. At 16px nothing changes. */
+/** Returns the replacement that lets the reading settings control `node`, or null to keep it. */
+function rewriteValue(property: string, node: CssNode): string | null {
+  if (node.type === 'Dimension' && node.unit.toLowerCase() === 'vh')
+    return `calc(${node.value}*var(${CSS_VARIABLES.viewportHeightUnit},1vh))`;
+  if (property === 'text-align' && node.type === 'Identifier') {
+    const variable = ALIGNMENT_VARIABLES.get(node.name.toLowerCase());
+    return variable ? `var(${variable},${node.name})` : null;
+  }
+  // Absolute text sizes become rem, so that they follow the font size. At 16px nothing changes.
+  const remSize = /^(font|font-size|line-height)$/.test(property) && getRemSize(node);
+  return remSize ? `${Number(remSize.toFixed(4))}rem` : null;
+}
+
 function rewriteDeclaration(declaration: Declaration): void {
   declaration.property = declaration.property.replace(PREFIXED_PROPERTY, '').replace(/^-epub-/, '-webkit-');
-  if (declaration.value.type !== 'Value' || !/^(font|font-size|line-height)$/i.test(declaration.property))
-    return;
+  if (declaration.value.type !== 'Value') return;
   declaration.value.children = declaration.value.children.map((node): CssNode => {
-    const remSize = getRemSize(node);
-    return remSize ? { type: 'Dimension', value: String(Number(remSize.toFixed(4))), unit: 'rem' } : node;
+    const value = rewriteValue(declaration.property.toLowerCase(), node);
+    return value === null ? node : { type: 'Raw', value };
   });
 }
 

@@ -70,6 +70,7 @@ export class ManifestBuilder {
       format: 'epub',
       direction: publication.direction,
       allowsSpreads: publication.allowsSpreads,
+      language: publication.metadata.language,
       sections: this.sections,
       toc: toc.length > 0 ? toc : this.headings,
       pageLabels: navigation.pageList

@@ -32,6 +32,14 @@ export type AnchorIndex = Record<string, readonly [sectionIndex: number, start: 
 export const ANCHOR_KEY_ATTRIBUTE = 'data-anchor-key';
 export const EXTERNAL_URL_ATTRIBUTE = 'data-external-url';
 
+/** Custom properties that prepared CSS reads in place of fixed values. Each falls back to the original. */
+export const CSS_VARIABLES = {
+  leftAlignment: '--reader-left-alignment',
+  justifiedAlignment: '--reader-justified-alignment',
+  /** In the vertical layout a frame is as high as its content, so `vh` would grow without bound. */
+  viewportHeightUnit: '--reader-vh',
+};
+
 /** The only URL schemes that a link in a book may open. */
 export const EXTERNAL_URL_PATTERN = /^(https?|mailto):/i;
 

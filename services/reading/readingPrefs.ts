@@ -2,11 +2,12 @@ import * as z from 'zod';
 import { create } from 'zustand';
 
 import { getDatabase, insertRow } from '@/services/database';
+import { ZOOM_LIMITS } from '@/webview/reader/protocol';
 
 export const FONT_SIZE_RANGE = { minimum: 12, maximum: 32, step: 1 };
 export const AUTO_SCROLL_SPEED_RANGE = { minimum: 1, maximum: 10, step: 1 };
 /** These three ranges are percentages. */
-export const ZOOM_RANGE = { minimum: 50, maximum: 400, step: 10 };
+export const ZOOM_RANGE = { ...ZOOM_LIMITS, step: 10 };
 export const LINE_SPACING_RANGE = { minimum: 120, maximum: 220, step: 10 };
 export const BRIGHTNESS_RANGE = { minimum: 5, maximum: 100, step: 5 };
 

@@ -8,13 +8,24 @@ import { fileRangeMethods, storedFileSchema } from '@/webview/shared/protocol';
 /** Identifies one opening of a book, so that the app can discard a late report from an earlier one. */
 const sessionId = z.int();
 
+export const ZOOM_LIMITS = { minimum: 50, maximum: 400 };
+
 const displaySettingsSchema = z.object({
+  layout: z.enum(['paged', 'vertical']),
   colors: z.object({ isDark: z.boolean(), page: z.string(), text: z.string(), link: z.string() }),
   /** True when `colors` replace the colors that the book specifies. */
   overridesColors: z.boolean(),
   fontSize: z.number(),
-  /** A percentage. 100 fits a fixed-size page to the screen. */
+  fontFamily: z.enum(['serif', 'sans', 'book']),
+  /** A percentage of the font size. */
+  lineSpacing: z.number(),
+  margins: z.enum(['narrow', 'normal', 'wide']),
+  isJustified: z.boolean(),
+  allowsSpreads: z.boolean(),
+  /** A percentage. 100 fits a fixed-size page to the screen, or to its width in the vertical layout. */
   zoom: z.number(),
+  /** Translated text that the page displays or gives to screen readers. */
+  labels: z.object({ page: z.string(), sectionFailed: z.string(), retry: z.string() }),
 });
 
 const openBookParamsSchema = z.object({
@@ -36,7 +47,13 @@ const locationReportSchema = z.object({
 const linkTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('anchor'), anchorKey: z.string() }),
   z.object({ type: z.literal('external'), url: z.string() }),
+  z.object({ type: z.literal('position'), position: textPositionSchema }),
+  /** `path` is relative to the storage root. */
+  z.object({ type: z.literal('image'), path: z.string(), description: z.string() }),
 ]);
+
+/** Null while auto-scroll is off or paused. The speed is 0 in the paged layout, where the app turns pages. */
+const autoScrollSchema = z.object({ pixelsPerSecond: z.number().nonnegative() }).nullable();
 
 const turnStepSchema = z.literal([-1, 1]);
 
@@ -72,6 +89,7 @@ export type Bounds = SelectionReport['bounds'];
 export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
 export type OpenBookParams = z.infer<typeof openBookParamsSchema>;
 export type LocationReport = z.infer<typeof locationReportSchema>;
+export type AutoScroll = z.infer<typeof autoScrollSchema>;
 export type LinkTarget = z.infer<typeof linkTargetSchema>;
 /** 1 is forward in reading order. */
 export type TurnStep = z.infer<typeof turnStepSchema>;
@@ -85,6 +103,7 @@ export const readerMethods = {
   applySettings: { params: displaySettingsSchema, result: z.void() },
   goToPosition: { params: textPositionSchema, result: z.void() },
   turnPage: { params: turnStepSchema, result: z.void() },
+  setAutoScroll: { params: autoScrollSchema, result: z.void() },
   /** Directs hardware keyboard events to the page. */
   focusPage: { params: z.void(), result: z.void() },
 } satisfies RpcMethods;
@@ -96,6 +115,9 @@ export const readerHostMethods = {
   reportLocation: { params: z.object({ sessionId, report: locationReportSchema }), result: z.void() },
   reportCenterTap: { params: z.void(), result: z.void() },
   reportLinkPress: { params: linkTargetSchema, result: z.void() },
+  reportZoom: { params: z.int().min(ZOOM_LIMITS.minimum).max(ZOOM_LIMITS.maximum), result: z.void() },
+  /** A touch has paused auto-scroll. */
+  reportAutoScrollPause: { params: z.void(), result: z.void() },
   /** Rewrites a section file that was evicted. */
   restoreSection: {
     params: z.object({ bookId: z.uuid(), sectionIndex: z.int().nonnegative() }),

@@ -4,37 +4,94 @@ body {
   margin: 0;
   overflow: hidden;
   overscroll-behavior: none;
+  background: var(--page-color);
   /* A frame whose color scheme differs from that of its parent gets an opaque background. */
   color-scheme: light;
   -webkit-tap-highlight-color: transparent;
 }
 
-.section {
+.viewport {
   position: fixed;
   inset: 0;
-  display: flex;
-  visibility: hidden;
   overflow: auto;
+  overflow-anchor: none;
+  overscroll-behavior: none;
+  scrollbar-width: none;
+  outline: none;
+  background: var(--page-color);
+}
+
+.viewport::-webkit-scrollbar {
+  display: none;
+}
+
+.stage {
+  position: relative;
+  min-height: 100%;
+  overflow: clip;
+}
+
+.section {
+  position: absolute;
+  visibility: hidden;
   contain: strict;
 }
 
-.section-content {
-  position: relative;
-  flex: none;
-  margin: auto;
-  overflow: hidden;
-}
-
-.section-content > iframe {
+.section > iframe {
   display: block;
   border: 0;
   transform-origin: 0 0;
 }
 
-.section-content > canvas {
-  display: block;
-  width: 100%;
-  height: 100%;
+.failed-section {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  box-sizing: border-box;
+  padding: 32px;
+  font: 500 16px/22px system-ui, sans-serif;
+  text-align: center;
+}
+
+.failed-section button {
+  min-height: 48px;
+  padding: 0 24px;
+  border: 1.5px solid;
+  border-radius: 16px;
+  background: none;
+  font: inherit;
+  font-weight: 700;
+}
+
+.failed-section button:active {
+  opacity: 0.6;
+}
+
+.pdf-page {
+  background: var(--page-color);
+  box-shadow: 0 0 0 1px var(--page-edge-color);
+}
+
+.pdf-image,
+.pdf-page canvas,
+.pdf-link {
+  position: absolute;
+}
+
+.pdf-image {
+  inset: 0;
+}
+
+/* Both modes turn white into the page color. The hue rotation undoes the inversion of hues. */
+[data-recolor='invert'] > .pdf-image {
+  filter: invert(1) hue-rotate(180deg);
+  mix-blend-mode: screen;
+  opacity: 0.86;
+}
+
+[data-recolor='tint'] > .pdf-image {
+  mix-blend-mode: multiply;
+  opacity: 0.86;
 }
 
 .pdf-text {

@@ -7,6 +7,8 @@ import type { FramePool } from './framePool';
 import { ReflowableView } from './reflowableView';
 import { SectionLoader, type LoadedSection } from './sectionLoader';
 
+const DEFAULT_ASPECT_RATIO = 2 / 3;
+
 export function createEpubSource(
   bookId: string,
   manifest: EpubManifest,
@@ -27,9 +29,22 @@ export function createEpubSource(
   return {
     sectionCount: manifest.sections.length,
     direction: manifest.direction,
+    getSectionShape(sectionIndex) {
+      const { isFixedLayout, viewport, pageSpread, weight } = getItemAt(manifest.sections, sectionIndex);
+      if (!isFixedLayout) return { type: 'reflowable', characterCount: weight };
+      return {
+        type: 'fixed',
+        aspectRatio: viewport ? viewport.width / viewport.height : DEFAULT_ASPECT_RATIO,
+        pageSpread: manifest.allowsSpreads ? pageSpread : 'center',
+      };
+    },
     async createView(sectionIndex) {
-      const { isFixedLayout, viewport } = getItemAt(manifest.sections, sectionIndex);
-      const section = await loadOrRestoreSection(sectionIndex);
+      const { isFixedLayout, viewport, spineIndex } = getItemAt(manifest.sections, sectionIndex);
+      const section = {
+        ...(await loadOrRestoreSection(sectionIndex)),
+        bookLanguage: manifest.language,
+        endsChapter: manifest.sections[sectionIndex + 1]?.spineIndex !== spineIndex,
+      };
       const frame = await pool.acquireFrame();
       return isFixedLayout
         ? new FixedLayoutView(frame, section, pool, viewport)

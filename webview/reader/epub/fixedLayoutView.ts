@@ -1,5 +1,7 @@
 import type { OffsetRange } from '@/books/text/extractText';
 
+import { findWholePageOffsets, fitPage } from '../layout/fixedPages';
+import { getTouchAction } from '../layout/stage';
 import { publishSection } from '../text/renderedSections';
 import type { SectionView, Size, ViewLayout } from '../types';
 import type { Frame, FramePool } from './framePool';
@@ -25,23 +27,29 @@ export class FixedLayoutView extends FrameView implements SectionView {
     frame.document.head.prepend(
       Object.assign(frame.document.createElement('style'), { textContent: PAGE_CSS }),
     );
-    frame.box.content.style.background = 'white';
+    frame.iframe.style.background = 'white';
   }
 
   async applyLayout(layout: ViewLayout): Promise<void> {
     await this.waitForImages();
-    const { box, iframe, document: frameDocument } = this.frame;
-    const [image] = frameDocument.images;
+    const [image] = this.frame.document.images;
     const pageSize =
       this.viewport ??
       (image?.naturalWidth ? { width: image.naturalWidth, height: image.naturalHeight } : layout.size);
-    this.resizeFrame(pageSize);
-    iframe.style.transform = `scale(${box.fitPage(pageSize, layout)})`;
-    frameDocument.documentElement.style.touchAction = box.element.style.touchAction;
+    this.resizeView(layout, fitPage(pageSize, layout), pageSize);
+    this.section.root.style.touchAction = getTouchAction(this.size, layout);
     publishSection(this.renderedSection);
   }
 
-  getVisibleOffsets(): OffsetRange {
+  getPageOffsets(): OffsetRange {
     return { start: 0, end: this.sectionText.text.length };
+  }
+
+  getLineTop(): number {
+    return 0;
+  }
+
+  findOffsetsBetween(top: number): OffsetRange | null {
+    return findWholePageOffsets(top, this.size, this.sectionText.text.length);
   }
 }

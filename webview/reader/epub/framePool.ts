@@ -1,4 +1,4 @@
-import { SectionBox } from '../layout/sectionBox';
+import { createSectionElement } from '../layout/stage';
 import { installBundledFonts } from './bundledFonts';
 
 /** One for the visible section and one for each neighbor. */
@@ -6,7 +6,7 @@ const WARM_FRAME_COUNT = 3;
 const BLANK_MARKUP = '<html xmlns="http://www.w3.org/1999/xhtml"><head/><body/></html>';
 
 export interface Frame {
-  readonly box: SectionBox;
+  readonly element: HTMLElement;
   readonly iframe: HTMLIFrameElement;
   readonly window: typeof window;
   readonly document: Document;
@@ -30,22 +30,22 @@ export class FramePool {
 
   releaseFrame(frame: Frame): void {
     frame.document.documentElement.replaceChildren();
-    for (const element of [frame.box.element, frame.box.content, frame.iframe])
+    for (const element of [frame.element, frame.iframe])
       element.removeAttribute('style');
     this.idleFrames.push(Promise.resolve(frame));
   }
 
   private async createFrame(): Promise<Frame> {
-    const box = new SectionBox();
+    const element = createSectionElement();
     const iframe = document.createElement('iframe');
     // WebKit runs no event listener in a frame without `allow-scripts`. The policy blocks book scripts.
     iframe.setAttribute('sandbox', 'allow-same-origin allow-scripts');
     iframe.src = this.blankUrl;
-    box.content.append(iframe);
+    element.append(iframe);
     await new Promise((resolve) => iframe.addEventListener('load', resolve, { once: true }));
     const frameWindow = iframe.contentWindow as typeof window;
     await installBundledFonts(frameWindow);
     this.onFrameCreated(frameWindow.document);
-    return { box, iframe, window: frameWindow, document: frameWindow.document };
+    return { element, iframe, window: frameWindow, document: frameWindow.document };
   }
 }

@@ -1,8 +1,9 @@
 import type { ExtractedText } from '@/books/text/extractText';
 
+import { resizeElement } from '../layout/stage';
 import { extractDomText } from '../text/domText';
 import { createMarkContainer, unpublishSection, type RenderedSection } from '../text/renderedSections';
-import type { Size } from '../types';
+import type { Size, ViewLayout } from '../types';
 import type { Frame, FramePool } from './framePool';
 import type { LoadedSection } from './sectionLoader';
 
@@ -16,15 +17,16 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
 /** The part of an EPUB view that owns a frame and the section inside it. */
 export abstract class FrameView {
   readonly element: HTMLElement;
+  size: Size = { width: 0, height: 0 };
   protected readonly sectionText: ExtractedText<Node>;
   protected readonly renderedSection: RenderedSection;
 
   constructor(
     protected readonly frame: Frame,
-    private readonly section: LoadedSection,
+    protected readonly section: LoadedSection,
     private readonly pool: FramePool,
   ) {
-    this.element = frame.box.element;
+    this.element = frame.element;
     frame.document.documentElement.replaceWith(section.root);
     this.sectionText = extractDomText(frame.document.body);
     this.renderedSection = {
@@ -41,8 +43,14 @@ export abstract class FrameView {
     this.section.releaseResources();
   }
 
-  protected resizeFrame({ width, height }: Size): void {
-    Object.assign(this.frame.iframe.style, { width: `${width}px`, height: `${height}px` });
+  /** Lays the document out at `documentSize` and scales it to `size`. */
+  protected resizeView(layout: ViewLayout, size: Size, documentSize = size): void {
+    const { element, iframe } = this.frame;
+    this.size = size;
+    resizeElement(element, size);
+    resizeElement(iframe, documentSize);
+    iframe.style.transform = size === documentSize ? '' : `scale(${size.width / documentSize.width})`;
+    iframe.setAttribute('aria-label', layout.settings.labels.page);
   }
 
   protected async waitForImages(): Promise<void> {

@@ -1,26 +1,25 @@
+import { CSS_VARIABLES } from '@/books/epub/preparedContent';
+
 import type { DisplaySettings } from '../protocol';
 import type { ViewLayout } from '../types';
+import type { ReflowGeometry } from './reflowGeometry';
 
-const MIN_MARGIN_PX = 22;
-const MAX_LINE_LENGTH_EM = 38;
+const FONT_STACKS = { serif: 'Merriweather, serif', sans: 'Inter, sans-serif' };
 
 /** Defaults that any rule of the book overrides. */
 export const DEFAULT_CSS = `
-:where(html) { font-family: Merriweather, serif; line-height: 1.6; overflow-wrap: break-word; }
+:where(html) { font-family: ${FONT_STACKS.serif}; overflow-wrap: break-word; }
 :where(h1, h2, h3, h4, h5, h6) { line-height: 1.25; break-after: avoid; }
 :where(pre) { white-space: pre-wrap; }
+:where(sup, sub) { line-height: 0; }
 `;
-
-export function getSideMargin({ size, settings }: ViewLayout): number {
-  return Math.max(MIN_MARGIN_PX, Math.floor((size.width - settings.fontSize * MAX_LINE_LENGTH_EM) / 2));
-}
 
 function createColorCss({ colors, overridesColors }: DisplaySettings): string {
   if (!overridesColors)
     return `:where(html) { color: ${colors.text}; } :where(a[href]) { color: ${colors.link}; }`;
   // Line art is often black on a transparent background, which a dark page would hide.
   const imageCss = colors.isDark
-    ? 'img, svg { background-color: white !important; color: black !important; }'
+    ? 'img, svg:not(:has(> image)) { background-color: white !important; color: black !important; opacity: 0.85; }'
     : '';
   return `
 html { color: ${colors.text} !important; background: none !important; }
@@ -30,25 +29,51 @@ a[href] { color: ${colors.link} !important; }
 ${imageCss}`;
 }
 
-/** Paginates the root element in columns. Important declarations in a layer override those of the book. */
-export function createLayoutCss(layout: ViewLayout): string {
-  const { size, settings } = layout;
-  const margin = getSideMargin(layout);
+function createFontCss({ fontFamily }: DisplaySettings): string {
+  if (fontFamily === 'book') return '';
+  const exempt = ':is(pre, code, kbd, samp, tt, svg, math)';
+  return `body, body :not(${exempt}, ${exempt} *) { font-family: ${FONT_STACKS[fontFamily]} !important; }`;
+}
+
+/** Preparation has replaced the book's `left` and `justify` with variables, so centered text is unaffected. */
+function createAlignmentCss({ isJustified }: DisplaySettings): string {
+  const { leftAlignment, justifiedAlignment } = CSS_VARIABLES;
+  if (!isJustified)
+    return `html { ${justifiedAlignment}: start; } body, p { -webkit-hyphens: manual !important; hyphens: manual !important; }`;
+  return `
+html { ${leftAlignment}: justify; text-align: justify; -webkit-hyphens: auto; hyphens: auto; }
+pre, table, nav { text-align: start; }
+h1, h2, h3, h4, h5, h6, pre, table, nav { ${leftAlignment}: left; -webkit-hyphens: manual; hyphens: manual; }`;
+}
+
+function createFlowCss({ columns }: ReflowGeometry): string {
+  if (!columns)
+    return 'html, body { height: auto !important; min-height: 0 !important; columns: auto !important; }';
+  // WebKit creates no overflow columns for a column count of 1, but does for a column width.
+  return `
+html {
+  height: ${columns.height}px !important;
+  columns: ${columns.count === 1 ? '100vmax auto' : `auto ${columns.count}`} !important;
+  column-gap: ${columns.gap}px !important;
+  column-fill: auto !important;
+}`;
+}
+
+/** Lays out the root element. Important declarations in a layer override those of the book. */
+export function createLayoutCss({ size, settings }: ViewLayout, geometry: ReflowGeometry): string {
+  const pageHeight = geometry.columns?.height ?? size.height;
   return `@layer reader {
 html {
+  ${CSS_VARIABLES.viewportHeightUnit}: ${pageHeight / 100}px;
   box-sizing: border-box !important;
   width: ${size.width}px !important;
-  height: ${size.height}px !important;
   min-width: 0 !important;
   max-width: none !important;
   min-height: 0 !important;
   max-height: none !important;
   margin: 0 !important;
   border: 0 !important;
-  padding: 0 ${margin}px !important;
-  columns: 100vmax auto !important;
-  column-gap: ${margin * 2}px !important;
-  column-fill: auto !important;
+  padding: 0 ${geometry.sideMargin}px !important;
   overflow: hidden !important;
   font-size: ${settings.fontSize}px !important;
   color-scheme: light !important;
@@ -63,14 +88,18 @@ body {
   overflow: visible !important;
   font-size: 1rem !important;
 }
+body, p, li, dd, blockquote { line-height: ${settings.lineSpacing / 100} !important; }
 img, video, :not(svg) > svg {
-  max-width: min(100%, ${size.width - margin * 2}px);
-  max-height: ${size.height - settings.fontSize}px;
+  max-width: min(100%, ${geometry.columnWidth}px);
+  max-height: ${pageHeight - settings.fontSize}px;
   max-inline-size: 100% !important;
   object-fit: contain;
   break-inside: avoid;
 }
 table { max-inline-size: 100% !important; overflow-wrap: anywhere; }
+${createFlowCss(geometry)}
+${createFontCss(settings)}
+${createAlignmentCss(settings)}
 ${createColorCss(settings)}
 }`;
 }

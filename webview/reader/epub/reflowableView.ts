@@ -1,47 +1,53 @@
 import type { OffsetRange } from '@/books/text/extractText';
-import { findFloorIndex, getItemAt } from '@/utils/arrays';
 import { clampNumber } from '@/utils/numbers';
 
-import { createDomRange } from '../text/domText';
+import { findCharacterRect, findFirstOffset } from '../text/characterRects';
 import { publishSection } from '../text/renderedSections';
 import type { SectionView, ViewLayout } from '../types';
 import { FrameView } from './frameView';
-import { createLayoutCss, DEFAULT_CSS, getSideMargin } from './reflowStyles';
+import { computeGeometry, type ColumnFlow } from './reflowGeometry';
+import { createLayoutCss, DEFAULT_CSS } from './reflowStyles';
 
-/** Columns advance in the inline direction, which is downwards in a vertical writing mode. */
-type ColumnFlow = 'ltr' | 'rtl' | 'vertical';
+/** The space after a chapter in the vertical layout. */
+const CHAPTER_GAP_EM = 3;
 
 export class ReflowableView extends FrameView implements SectionView {
   pageCount = 1;
+  onPageRequest?: (pageIndex: number) => void;
   private columnFlow: ColumnFlow = 'ltr';
-  /** The distance between the starts of two consecutive pages, in pixels. */
   private pageStride = 1;
+  private shownPageIndex = 0;
+  /** The scroll distance that `showPage` produced. Any other value was set by the browser. */
+  private expectedScrollDistance = 0;
   private readonly pageStartOffsets = new Map<number, number>();
+  private readonly hasOwnLanguage = this.section.root.matches('[*|lang]');
   private readonly layoutStyle = this.frame.document.createElement('style');
   /** Extends the scrollable area over the trailing margin of the last page. */
   private readonly spacer = this.frame.document.createElement('reader-spacer');
 
   async applyLayout(layout: ViewLayout): Promise<void> {
     const { documentElement: root, fonts } = this.frame.document;
-    this.frame.box.resizeContent(layout.size, layout);
-    this.resizeFrame(layout.size);
+    // A relayout can clamp the scroll offset, which is not a request for another page.
+    this.frame.document.removeEventListener('scroll', this.handleScroll);
+    this.resizeView(layout, layout.size);
     this.spacer.remove();
-    this.layoutStyle.textContent = createLayoutCss(layout);
-    if (!this.layoutStyle.isConnected) this.installStyles();
+    this.updateStyles(layout);
+    if (!this.layoutStyle.isConnected) this.installStyles(layout);
     await this.waitForImages();
     // A font starts to load only when a layout needs it.
     root.getBoundingClientRect();
     if (fonts.status === 'loading') await fonts.ready;
 
-    const isVertical = this.columnFlow === 'vertical';
-    this.pageStride = isVertical ? layout.size.height + getSideMargin(layout) * 2 : layout.size.width;
-    this.pageCount = Math.max(
-      Math.ceil(((isVertical ? root.scrollHeight : root.scrollWidth) - 1) / this.pageStride),
-      1,
-    );
+    const scrollSize = this.columnFlow === 'vertical' ? this.measureRowsHeight() : root.scrollWidth;
+    this.pageCount = Math.max(Math.ceil((scrollSize - 1) / this.pageStride), 1);
     this.pageStartOffsets.clear();
-    this.spacer.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: 0; block-size: 1px; inline-size: ${this.pageCount * this.pageStride}px`;
-    root.append(this.spacer);
+    if (layout.settings.layout === 'paged') {
+      this.spacer.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: 0; block-size: 1px; inline-size: ${this.pageCount * this.pageStride}px`;
+      root.append(this.spacer);
+    } else {
+      this.resizeView(layout, { width: layout.size.width, height: this.measureScrolledHeight(layout) });
+      this.showPage(0, 0);
+    }
     publishSection(this.renderedSection);
   }
 
@@ -53,26 +59,76 @@ export class ReflowableView extends FrameView implements SectionView {
     } else {
       this.frame.window.scrollTo((this.columnFlow === 'rtl' ? -distance : distance) - dragOffset, 0);
     }
+    this.shownPageIndex = pageIndex;
+    this.expectedScrollDistance = this.getScrollDistance();
+    this.frame.document.addEventListener('scroll', this.handleScroll);
   }
 
   findPageIndex(textOffset: number): number {
     if (textOffset === 0) return 0;
-    const rect = this.findCharacterRect(textOffset);
+    const rect = findCharacterRect(this.sectionText.runs, textOffset);
     if (!rect) return this.pageCount - 1;
-    const { scrollX, scrollY } = this.frame.window;
-    const distances = {
-      ltr: rect.left + scrollX,
-      rtl: this.pageStride - rect.right - scrollX,
-      vertical: rect.top + scrollY + 1,
-    };
-    return clampNumber(Math.floor(distances[this.columnFlow] / this.pageStride), 0, this.pageCount - 1);
+    const distances = { ltr: rect.left, rtl: this.pageStride - rect.right, vertical: rect.top + 1 };
+    const distance = distances[this.columnFlow] + this.getScrollDistance();
+    return clampNumber(Math.floor(distance / this.pageStride), 0, this.pageCount - 1);
   }
 
-  getVisibleOffsets(pageIndex: number): OffsetRange {
+  getPageOffsets(pageIndex: number): OffsetRange {
     return { start: this.getPageStartOffset(pageIndex), end: this.getPageStartOffset(pageIndex + 1) };
   }
 
-  private installStyles(): void {
+  getLineTop(textOffset: number): number {
+    if (this.columnFlow === 'vertical') return this.findPageIndex(textOffset) * this.pageStride;
+    if (textOffset === 0) return 0;
+    return findCharacterRect(this.sectionText.runs, textOffset)?.top ?? this.size.height;
+  }
+
+  /** A line, an image or a row of vertical text is included when its middle is. */
+  findOffsetsBetween(top: number, bottom: number): OffsetRange | null {
+    const { runs, text } = this.sectionText;
+    const findOffsetBelow = (distance: number) =>
+      this.columnFlow === 'vertical'
+        ? this.getPageStartOffset(Math.round(distance / this.pageStride))
+        : findFirstOffset(0, text.length, (offset) => {
+            const rect = findCharacterRect(runs, offset);
+            return !rect || rect.top + rect.height / 2 >= distance;
+          });
+    const start = top <= 0 ? 0 : findOffsetBelow(top);
+    return top > 0 && start === text.length ? null : { start, end: findOffsetBelow(bottom) };
+  }
+
+  override disposeView(): void {
+    this.frame.document.removeEventListener('scroll', this.handleScroll);
+    super.disposeView();
+  }
+
+  /** A screen reader or the Tab key scrolls to content on another page. A selection drag must not. */
+  private readonly handleScroll = (): void => {
+    const change = this.getScrollDistance() - this.expectedScrollDistance;
+    if (Math.abs(change) < 1) return;
+    const pagePosition = this.getScrollDistance() / this.pageStride;
+    const isAdjacent = Math.abs(change) < this.pageStride;
+    const pageIndex = isAdjacent ? this.shownPageIndex + Math.sign(change) : Math.round(pagePosition);
+    if (this.frame.document.getSelection()?.isCollapsed === false) this.showPage(this.shownPageIndex, 0);
+    else this.onPageRequest?.(clampNumber(pageIndex, 0, this.pageCount - 1));
+  };
+
+  private getScrollDistance(): number {
+    return this.columnFlow === 'vertical' ? this.frame.window.scrollY : Math.abs(this.frame.window.scrollX);
+  }
+
+  private updateStyles(layout: ViewLayout): void {
+    const geometry = computeGeometry(layout, this.columnFlow);
+    this.pageStride = geometry.pageStride;
+    this.layoutStyle.textContent = createLayoutCss(layout, geometry);
+    // Hyphenation needs a language. EPUB forbids applying that of the package to content for other purposes.
+    const { root, bookLanguage } = this.section;
+    if (this.hasOwnLanguage) return;
+    if (layout.settings.isJustified && bookLanguage) root.lang = bookLanguage;
+    else root.removeAttribute('lang');
+  }
+
+  private installStyles(layout: ViewLayout): void {
     const { document: frameDocument, window: frameWindow } = this.frame;
     frameDocument.head.prepend(
       Object.assign(frameDocument.createElement('style'), { textContent: DEFAULT_CSS }),
@@ -80,43 +136,22 @@ export class ReflowableView extends FrameView implements SectionView {
     );
     // The columns belong to the root element, and books often set these two properties on the body.
     const { writingMode, direction } = frameWindow.getComputedStyle(frameDocument.body);
-    Object.assign(frameDocument.documentElement.style, { writingMode, direction });
     if (writingMode.startsWith('vertical')) this.columnFlow = 'vertical';
     else if (direction === 'rtl') this.columnFlow = 'rtl';
+    Object.assign(frameDocument.documentElement.style, { writingMode, direction });
+    if (this.columnFlow === 'vertical') this.updateStyles(layout);
   }
 
-  /** Returns the box of the first rendered character at or after `textOffset`. */
-  private findCharacterRect(textOffset: number): DOMRect | undefined {
-    const { runs } = this.sectionText;
-    for (
-      let index = findFloorIndex(runs, (run) => run.textOffset <= textOffset);
-      index < runs.length;
-      index++
-    ) {
-      const run = getItemAt(runs, index);
-      const offset = Math.max(textOffset, run.textOffset);
-      if (offset >= run.textOffset + run.length) continue;
-      // After a hyphenated line break, the first box is the hyphen on the previous line.
-      const rect = [...(createDomRange([run], offset, offset + 1)?.getClientRects() ?? [])].at(-1);
-      if (rect) return rect;
-    }
-    return undefined;
+  /** `scrollHeight` is at least the height of the frame, which can exceed that of the rows. */
+  private measureRowsHeight(): number {
+    const range = this.frame.document.createRange();
+    range.selectNodeContents(this.frame.document.body);
+    return range.getBoundingClientRect().bottom + this.frame.window.scrollY;
   }
 
-  /** Binary search for the first text offset that is on page `pageIndex` or later. */
-  private getPageStartOffset(pageIndex: number): number {
-    if (pageIndex === 0) return 0;
-    if (pageIndex >= this.pageCount) return this.sectionText.text.length;
-    const cachedOffset = this.pageStartOffsets.get(pageIndex);
-    if (cachedOffset !== undefined) return cachedOffset;
-    let low = this.pageStartOffsets.get(pageIndex - 1) ?? 0;
-    let high = this.pageStartOffsets.get(pageIndex + 1) ?? this.sectionText.text.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (this.findPageIndex(middle) >= pageIndex) high = middle;
-      else low = middle + 1;
-    }
-    this.pageStartOffsets.set(pageIndex, low);
-    return low;
+  private measureScrolledHeight({ settings }: ViewLayout): number {
+    if (this.columnFlow === 'vertical') return this.pageCount * this.pageStride;
+    const gap = this.section.endsChapter ? settings.fontSize * CHAPTER_GAP_EM : 0;
+    return Math.max(this.section.root.offsetHeight, this.frame.document.body.scrollHeight, 1) + gap;
   }
 }

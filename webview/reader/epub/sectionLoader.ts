@@ -1,17 +1,25 @@
 import type { FontObfuscation } from '@/books/epub/encryption';
 import {
+  formatResourceUrl,
   RESOURCE_URL_PATTERN,
   type PreparedSection,
   type PreparedStylesheet,
   type ResourceReference,
 } from '@/books/epub/preparedContent';
 import { getBookPaths } from '@/books/storageLayout';
+import { containsLetter } from '@/books/text/characters';
 import { readStoredFile } from '@/webview/shared/files';
+
+import { setElementTarget } from '../input/targets';
 
 export interface LoadedSection {
   readonly sectionIndex: number;
   /** A detached `<html>` element with its stylesheets inlined and its resources as blob URLs. */
   readonly root: HTMLElement;
+  /** The language of the publication, used to hyphenate a section that declares none. */
+  readonly bookLanguage?: string | null;
+  /** False or absent when the next section continues the same text. */
+  readonly endsChapter?: boolean;
   releaseResources(): void;
 }
 
@@ -60,7 +68,12 @@ export class SectionLoader {
       Promise.all(section.stylesheetIds.map((resourceId) => this.loadStylesheet(resourceId))),
     ]);
     const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
-    if (urls.size > 0) applyResourceUrls(sectionDocument.documentElement, urls);
+    if (urls.size > 0) {
+      // A tap on the cover shows the bars, as on any other first page.
+      const isCover = sectionIndex === 0 && !containsLetter(sectionDocument.body.textContent);
+      if (!isCover) this.registerImages(sectionDocument, section.resources);
+      applyResourceUrls(sectionDocument.documentElement, urls);
+    }
     // The links are in the order of `stylesheetIds`.
     sectionDocument.querySelectorAll('link').forEach((link, index) => {
       link.replaceWith(
@@ -75,6 +88,16 @@ export class SectionLoader {
 
   disposeLoader(): void {
     this.stylesheetUrls.forEach(revokeUrls);
+  }
+
+  private registerImages(sectionDocument: Document, resources: readonly ResourceReference[]): void {
+    for (const image of sectionDocument.querySelectorAll('img, image')) {
+      const url = image.getAttribute('src') ?? image.getAttribute('href') ?? image.getAttribute('xlink:href');
+      const resource = resources.find(({ id }) => formatResourceUrl(id) === url);
+      if (!resource) continue;
+      const path = `${this.paths.archiveDirectory}/${resource.path}`;
+      setElementTarget(image, { type: 'image', path, description: image.getAttribute('alt') ?? '' });
+    }
   }
 
   private async loadResources(resources: readonly ResourceReference[]): Promise<ResourceUrls> {

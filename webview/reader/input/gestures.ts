@@ -1,7 +1,9 @@
-import { ANCHOR_KEY_ATTRIBUTE, EXTERNAL_URL_ATTRIBUTE } from '@/books/epub/preparedContent';
-
 import type { LinkTarget } from '../protocol';
+import type { Point } from '../types';
+import { getPagePoint } from './coordinates';
+import { listenForPinch, type PinchHandler } from './pinch';
 import { interceptTap } from './tapInterceptors';
+import { findClosest, findImageTarget, findLinkTarget } from './targets';
 
 const TAP_TOLERANCE_PX = 10;
 const MAX_TAP_DURATION_MS = 450;
@@ -13,51 +15,36 @@ export type TurnDirection = 'left' | 'right' | 'forward' | 'backward';
 const DIRECTIONS_BY_KEY: Record<string, TurnDirection> = {
   ArrowLeft: 'left',
   ArrowRight: 'right',
+  ArrowUp: 'backward',
+  ArrowDown: 'forward',
   PageUp: 'backward',
   PageDown: 'forward',
   ' ': 'forward',
 };
 
 export interface InputHandlers {
+  /** Returns true when the touch has had its effect and must not also count as a tap. */
+  onPointerDown(): boolean;
   onTurn(direction: TurnDirection): void;
-  onCenterTap(): void;
+  onTap(point: Point, imageTarget: LinkTarget | null): void;
   onLinkPress(target: LinkTarget): void;
   onDrag(dragOffset: number): void;
   onDragEnd(dragOffset: number, turnsPage: boolean): void;
-}
-
-function findClosest(event: Event, selector: string): Element | null {
-  return (event.target as Partial<Element>).closest?.(selector) ?? null;
-}
-
-function findLinkTarget(event: Event): LinkTarget | null {
-  const link = findClosest(event, `[${ANCHOR_KEY_ATTRIBUTE}], [${EXTERNAL_URL_ATTRIBUTE}]`);
-  const anchorKey = link?.getAttribute(ANCHOR_KEY_ATTRIBUTE);
-  const url = link?.getAttribute(EXTERNAL_URL_ATTRIBUTE);
-  if (anchorKey) return { type: 'anchor', anchorKey };
-  return url ? { type: 'external', url } : null;
-}
-
-/** Converts the x coordinate of `event` from its frame, which may be scaled, to the page. */
-function getPageX({ clientX, view }: PointerEvent): number {
-  const frame = view === window ? null : view?.frameElement;
-  if (!frame) return clientX;
-  const { left, width } = frame.getBoundingClientRect();
-  return left + (clientX * width) / frame.clientWidth;
-}
-
-function handleTap(event: PointerEvent, handlers: InputHandlers): void {
-  if (findLinkTarget(event) || findClosest(event, 'audio, video, summary') || interceptTap(event)) return;
-  const fraction = getPageX(event) / innerWidth;
-  if (fraction < 1 / 3) handlers.onTurn('left');
-  else if (fraction > 2 / 3) handlers.onTurn('right');
-  else handlers.onCenterTap();
+  /** Returns null when the content cannot be zoomed. */
+  onPinchStart(center: Point): PinchHandler | null;
 }
 
 function listenForPointers(target: Document, handlers: InputHandlers): void {
   let downEvent: PointerEvent | null = null;
   let dragOffset: number | null = null;
+  let isTapConsumed = false;
   const hasSelection = () => target.getSelection()?.isCollapsed === false;
+
+  function handleTap(event: PointerEvent): void {
+    const isInteractive = findLinkTarget(event) ?? findClosest(event, 'audio, video, summary, button');
+    if (isTapConsumed || isInteractive || interceptTap(event)) return;
+    handlers.onTap(getPagePoint(target, event), findImageTarget(event));
+  }
 
   function endGesture(turnsPage: boolean): void {
     if (dragOffset !== null) handlers.onDragEnd(dragOffset, turnsPage);
@@ -67,6 +54,7 @@ function listenForPointers(target: Document, handlers: InputHandlers): void {
 
   target.addEventListener('pointerdown', (event) => {
     endGesture(false);
+    isTapConsumed = handlers.onPointerDown();
     if (event.isPrimary && event.button === 0 && !hasSelection()) downEvent = event;
   });
   // Screen coordinates are used because the frame itself moves during a drag. A mouse drag selects text.
@@ -85,7 +73,7 @@ function listenForPointers(target: Document, handlers: InputHandlers): void {
     const hasMoved =
       Math.hypot(event.screenX - downEvent.screenX, event.screenY - downEvent.screenY) > TAP_TOLERANCE_PX;
     if (dragOffset === null && !hasMoved && durationMs < MAX_TAP_DURATION_MS && !hasSelection())
-      handleTap(event, handlers);
+      handleTap(event);
     const distance = Math.abs(dragOffset ?? 0);
     endGesture(
       distance > innerWidth * TURN_DISTANCE_FRACTION || distance / durationMs > TURN_VELOCITY_PX_PER_MS,
@@ -94,9 +82,10 @@ function listenForPointers(target: Document, handlers: InputHandlers): void {
   target.addEventListener('pointercancel', () => endGesture(false));
 }
 
-/** Listens for taps, swipes, links and keys on `target`, which is the page or the document of a frame. */
+/** Listens for gestures, links and keys on `target`, which is the page or the document of a frame. */
 export function listenForInput(target: Document, handlers: InputHandlers): void {
   listenForPointers(target, handlers);
+  listenForPinch(target, (center) => handlers.onPinchStart(center));
   target.addEventListener('click', (event) => {
     if (findClosest(event, 'a, area')) event.preventDefault();
     const linkTarget = findLinkTarget(event);

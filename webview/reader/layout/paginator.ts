@@ -1,44 +1,54 @@
 import type { TextPosition } from '@/books/text/types';
-import { logError } from '@/utils/logging';
-import { clampNumber } from '@/utils/numbers';
+import { getItemAt } from '@/utils/arrays';
 
 import type { LocationReport, TurnStep } from '../protocol';
-import type { SectionSource, SectionView, ViewLayout } from '../types';
+import type { SectionNavigator, SectionSource, SectionView, ViewLayout } from '../types';
 import { animateValue } from './animation';
-import { ViewCache } from './viewCache';
+import { SpreadLoader, type Spread } from './spreadLoader';
+import { hideView, resizeStage, setReadingOrder, viewport } from './stage';
+import type { ViewCache } from './viewCache';
 
 /** Adjacent sections are laid out after this delay, so that they do not postpone the visible page. */
-const PRELOAD_DELAY_MS = 120;
+const PRELOAD_DELAY_MS = 200;
 /** The fraction of a drag that is shown when there is no page in that direction. */
 const EDGE_DRAG_FACTOR = 0.25;
 
-interface Page {
-  view: SectionView;
-  sectionIndex: number;
-  pageIndex: number;
+interface Page extends Spread {
+  readonly pageIndex: number;
 }
 
-function positionView({ element }: SectionView, isVisible: boolean, translateX = 0): void {
-  element.style.visibility = isVisible ? 'visible' : '';
-  element.style.transform = translateX === 0 ? '' : `translateX(${translateX}px)`;
+function getPageCount({ views }: Spread): number {
+  return getItemAt(views, 0).pageCount;
 }
 
-/** The paged layout for both formats. The caller must not run two asynchronous methods concurrently. */
-export class Paginator {
-  private readonly views: ViewCache;
+function hasPageInSpread(page: Page, step: TurnStep): boolean {
+  return page.pageIndex + step >= 0 && page.pageIndex + step < getPageCount(page);
+}
+
+function getAdjacentIndex({ firstIndex, lastIndex }: Spread, step: TurnStep): number {
+  return step === 1 ? lastIndex + 1 : firstIndex - 1;
+}
+
+/** The paged layout for both formats. */
+export class Paginator implements SectionNavigator {
+  private spreads: SpreadLoader;
   private currentPage: Page | null = null;
-  /** The adjacent section that the current drag has exposed. */
-  private exposedView: SectionView | undefined;
+  /** The adjacent spread that the current drag has exposed. */
+  private exposedViews: SectionView[] = [];
   private preloadTimeout: number | undefined;
 
   constructor(
     private readonly source: SectionSource,
-    public layout: ViewLayout,
-    /** Changed only by a turn or a jump, so that repeated relayouts cannot drift. */
-    private position: TextPosition,
+    private readonly viewCache: ViewCache,
+    layout: ViewLayout,
+    public position: TextPosition,
     private readonly onLocationChange: (report: LocationReport) => void,
   ) {
-    this.views = new ViewCache(source);
+    this.spreads = new SpreadLoader(source, viewCache, layout);
+  }
+
+  get layout(): ViewLayout {
+    return this.spreads.layout;
   }
 
   /** Returns the turn that moves to the page on `side` of the current one. */
@@ -47,29 +57,28 @@ export class Paginator {
   }
 
   async goToPosition(position: TextPosition, cause: LocationReport['cause']): Promise<void> {
-    const sectionIndex = clampNumber(position.sectionIndex, 0, this.source.sectionCount - 1);
-    const view = await this.loadView(sectionIndex);
-    this.displayPage(
-      { view, sectionIndex, pageIndex: view.findPageIndex?.(position.offset) ?? 0 },
-      cause,
-      position.offset,
-    );
+    const spread = await this.spreads.loadSpread(position.sectionIndex);
+    const view = getItemAt(spread.views, position.sectionIndex - spread.firstIndex);
+    this.displayPage({ ...spread, pageIndex: view.findPageIndex?.(position.offset) ?? 0 }, cause, position);
+    const { width, height } = this.spreads.getStageSize(spread.views);
+    if (width > this.layout.size.width || height > this.layout.size.height)
+      viewport.scrollTo((width - this.layout.size.width) / 2, view.getLineTop(position.offset));
   }
 
   applyLayout(layout: ViewLayout): Promise<void> {
-    this.layout = layout;
+    this.spreads = new SpreadLoader(this.source, this.viewCache, layout);
     return this.goToPosition(this.position, 'layout');
   }
 
   async turnPage(step: TurnStep): Promise<void> {
     const page = this.currentPage;
     if (!page) return;
-    if (this.hasPageInSection(page, step))
+    if (hasPageInSpread(page, step))
       return this.displayPage({ ...page, pageIndex: page.pageIndex + step }, 'turn');
-    const sectionIndex = page.sectionIndex + step;
-    if (!this.hasSection(sectionIndex)) return this.showDrag(0);
-    const view = await this.loadView(sectionIndex);
-    this.displayPage({ view, sectionIndex, pageIndex: step === 1 ? 0 : view.pageCount - 1 }, 'turn');
+    if (!this.hasAdjacentSpread(page, step)) return this.showDrag(0);
+    const spread = await this.spreads.loadSpread(getAdjacentIndex(page, step));
+    this.displayPage({ ...spread, pageIndex: step === 1 ? 0 : getPageCount(spread) - 1 }, 'turn');
+    viewport.scrollTop = 0;
   }
 
   /** Moves the page by `dragOffset` pixels and exposes the adjacent page. */
@@ -77,22 +86,15 @@ export class Paginator {
     const page = this.currentPage;
     if (!page) return;
     const step = this.getDragStep(dragOffset);
-    const staysInSection = dragOffset === 0 || this.hasPageInSection(page, step);
-    if (this.exposedView) positionView(this.exposedView, false);
-    this.exposedView = staysInSection
-      ? undefined
-      : this.views.findReadyView(page.sectionIndex + step, this.layout);
+    const staysInSpread = dragOffset === 0 || hasPageInSpread(page, step);
+    this.exposedViews.forEach(hideView);
+    this.exposedViews = staysInSpread ? [] : this.spreads.findReadyViews(getAdjacentIndex(page, step));
 
-    page.view.showPage?.(page.pageIndex, staysInSection ? dragOffset : 0);
-    positionView(
-      page.view,
-      true,
-      staysInSection ? 0 : dragOffset * (this.exposedView ? 1 : EDGE_DRAG_FACTOR),
-    );
-    if (this.exposedView) {
-      this.exposedView.showPage?.(step === 1 ? 0 : this.exposedView.pageCount - 1, 0);
-      positionView(this.exposedView, true, dragOffset - Math.sign(dragOffset) * this.layout.size.width);
-    }
+    const dragFactor = this.exposedViews.length > 0 ? 1 : EDGE_DRAG_FACTOR;
+    for (const view of page.views) view.showPage?.(page.pageIndex, staysInSpread ? dragOffset : 0);
+    this.spreads.showViews(page.views, staysInSpread ? 0 : dragOffset * dragFactor);
+    for (const view of this.exposedViews) view.showPage?.(step === 1 ? 0 : view.pageCount - 1, 0);
+    this.spreads.showViews(this.exposedViews, dragOffset - Math.sign(dragOffset) * this.layout.size.width);
   }
 
   /** Animates from `dragOffset` to the adjacent page when `turnsPage`, and back otherwise. */
@@ -103,54 +105,55 @@ export class Paginator {
     else this.showDrag(0);
   }
 
-  disposePaginator(): void {
+  disposeNavigator(): void {
     clearTimeout(this.preloadTimeout);
+    this.currentPage?.views.forEach(hideView);
     this.currentPage = null;
-    this.views.retainViews([]);
-    this.source.disposeSource();
   }
 
   private getDragStep(dragOffset: number): TurnStep {
     return this.getStepToward(dragOffset < 0 ? 'right' : 'left');
   }
 
-  private hasSection(sectionIndex: number): boolean {
-    return sectionIndex >= 0 && sectionIndex < this.source.sectionCount;
+  private hasAdjacentSpread(page: Page, step: TurnStep): boolean {
+    return this.spreads.listSectionIndexes(getAdjacentIndex(page, step)).length > 0;
   }
 
-  private hasPageInSection({ view, pageIndex }: Page, step: TurnStep): boolean {
-    return pageIndex + step >= 0 && pageIndex + step < view.pageCount;
-  }
-
-  private loadView(sectionIndex: number): Promise<SectionView> {
-    return this.views.loadView(sectionIndex, this.layout);
-  }
-
-  private displayPage(page: Page, cause: LocationReport['cause'], anchorOffset?: number): void {
-    const { view, sectionIndex, pageIndex } = page;
-    const previousView = this.currentPage?.view;
-    if (previousView && previousView !== view) positionView(previousView, false);
+  private displayPage(page: Page, cause: LocationReport['cause'], anchor?: TextPosition): void {
+    const { views, firstIndex, lastIndex, pageIndex } = page;
+    if (this.currentPage?.views !== views) this.enterSpread(page);
     this.currentPage = page;
     this.showDrag(0);
 
-    const { start, end } = view.getVisibleOffsets(pageIndex);
-    this.position = { sectionIndex, offset: anchorOffset ?? start };
+    const start = { sectionIndex: firstIndex, offset: getItemAt(views, 0).getPageOffsets(pageIndex).start };
+    const lastView = getItemAt(views, views.length - 1);
+    this.position = anchor ?? start;
     this.onLocationChange({
       position: this.position,
-      visibleRange: { start: { sectionIndex, offset: start }, end: { sectionIndex, offset: end } },
-      isAtEnd: !this.hasPageInSection(page, 1) && !this.hasSection(sectionIndex + 1),
+      visibleRange: { start, end: { sectionIndex: lastIndex, offset: lastView.getPageOffsets(pageIndex).end } },
+      isAtEnd: !hasPageInSpread(page, 1) && !this.hasAdjacentSpread(page, 1),
       cause,
     });
-    if (previousView !== view || cause === 'layout') this.preloadNeighbors(sectionIndex);
   }
 
-  private preloadNeighbors(sectionIndex: number): void {
-    const neighborIndexes = [sectionIndex + 1, sectionIndex - 1].filter((index) => this.hasSection(index));
-    this.views.retainViews([sectionIndex, ...neighborIndexes]);
+  private enterSpread(spread: Spread): void {
+    this.currentPage?.views.forEach(hideView);
+    resizeStage(this.spreads.getStageSize(spread.views), this.layout);
+    setReadingOrder(spread.views);
+    getItemAt(spread.views, 0).onPageRequest = (pageIndex) => {
+      if (this.currentPage?.views === spread.views) this.displayPage({ ...spread, pageIndex }, 'turn');
+    };
+    this.preloadNeighbors(spread);
+  }
+
+  private preloadNeighbors({ firstIndex, lastIndex }: Spread): void {
+    const neighborIndexes = [lastIndex + 1, firstIndex - 1].flatMap((index) =>
+      this.spreads.listSectionIndexes(index),
+    );
+    this.viewCache.retainViews([firstIndex, lastIndex, ...neighborIndexes]);
     clearTimeout(this.preloadTimeout);
     this.preloadTimeout = window.setTimeout(() => {
-      for (const index of neighborIndexes)
-        this.loadView(index).catch((error: unknown) => logError(`loadView(${index})`, error));
+      for (const index of neighborIndexes) void this.spreads.loadSpread(index);
     }, PRELOAD_DELAY_MS);
   }
 }

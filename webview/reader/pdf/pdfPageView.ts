@@ -1,98 +1,107 @@
-import { TextLayer, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { buildPageText } from '@/books/pdf/pageText';
-import { readTextContent } from '@/books/pdf/pdfText';
 import type { OffsetRange } from '@/books/text/extractText';
+import { findFloorIndex } from '@/utils/arrays';
+import { logError } from '@/utils/logging';
 
-import { SectionBox } from '../layout/sectionBox';
+import { findWholePageOffsets, fitPage } from '../layout/fixedPages';
+import { createSectionElement, resizeElement } from '../layout/stage';
 import {
   createMarkContainer,
   publishSection,
   unpublishSection,
   type RenderedSection,
 } from '../text/renderedSections';
-import type { SectionView, ViewLayout } from '../types';
+import type { SectionView, Size, ViewLayout } from '../types';
+import { getRecolorMode, isMostlyPaper } from './pageColors';
+import { PageImage } from './pageImage';
+import { createLinkElements } from './pageLinks';
+import { renderTextLayer, type PositionedRun } from './pageTextLayer';
 
-/** WebKit on iOS rejects a canvas above 16,777,216 pixels, and three pages are rendered at a time. */
-const MAX_CANVAS_PIXELS = 8_000_000;
-
-/** A zero size frees the backing store immediately, which garbage collection does not. */
-function releaseCanvas(canvas: HTMLCanvasElement | null): void {
-  canvas?.remove();
-  if (canvas) Object.assign(canvas, { width: 0, height: 0 });
-}
+/** Lines of adjacent columns within this fraction of the page height count as level with each other. */
+const LEVEL_TOLERANCE = 0.03;
 
 export class PdfPageView implements SectionView {
+  readonly element = createSectionElement();
   readonly pageCount = 1;
-  private readonly box = new SectionBox();
-  readonly element = this.box.element;
-  private canvas: HTMLCanvasElement | null = null;
-  private renderedScale = 0;
+  size: Size = { width: 0, height: 0 };
+  private readonly image: PageImage;
+  private runs: readonly PositionedRun[] = [];
   private textLength = 0;
   private renderedSection: RenderedSection | undefined;
-  private textLayerRendering: Promise<void> | undefined;
+  private isPaper: boolean | undefined;
 
-  constructor(private readonly page: PDFPageProxy) {}
-
-  async applyLayout(layout: ViewLayout): Promise<void> {
-    const scale = this.box.fitPage(this.page.getViewport({ scale: 1 }), layout);
-    this.box.content.style.setProperty('--scale-factor', String(scale));
-    this.textLayerRendering ??= this.renderTextLayer(scale);
-    await Promise.all([this.renderCanvas(scale), this.textLayerRendering]);
-    if (this.renderedSection) publishSection(this.renderedSection);
+  constructor(
+    private readonly pdf: PDFDocumentProxy,
+    private readonly page: PDFPageProxy,
+  ) {
+    this.image = new PageImage(page);
+    this.element.classList.add('pdf-page');
+    this.element.append(this.image.element);
   }
 
-  getVisibleOffsets(): OffsetRange {
+  /** Only the first layout waits for the rendering. A later one stretches the old pixels in the meantime. */
+  async applyLayout(layout: ViewLayout): Promise<void> {
+    const pageSize = this.page.getViewport({ scale: 1 });
+    this.size = fitPage(pageSize, layout);
+    const scale = this.size.width / pageSize.width;
+    resizeElement(this.element, this.size);
+    this.element.style.setProperty('--scale-factor', String(scale));
+
+    const rendering = this.image.renderAtScale(scale);
+    if (this.renderedSection) rendering.catch((error: unknown) => logError('renderAtScale', error));
+    else [this.renderedSection] = await Promise.all([this.addTextAndLinks(scale), rendering]);
+    this.element.dataset.recolor = getRecolorMode(layout.settings, () => this.detectPaper());
+    publishSection(this.renderedSection);
+  }
+
+  showPage(): void {
+    requestAnimationFrame(() => this.image.renderDetail());
+  }
+
+  getPageOffsets(): OffsetRange {
     return { start: 0, end: this.textLength };
+  }
+
+  getLineTop(textOffset: number): number {
+    const run = this.runs[findFloorIndex(this.runs, (candidate) => candidate.textOffset <= textOffset)];
+    return run && textOffset > 0 ? run.top * this.size.height : 0;
+  }
+
+  findOffsetsBetween(top: number, bottom: number): OffsetRange | null {
+    const { height } = this.size;
+    const visibleRuns = this.runs.filter((run) => run.top * height >= top - 1 && run.top * height < bottom);
+    const highestTop = Math.min(...visibleRuns.map((run) => run.top));
+    const firstRun = visibleRuns.find((run) => run.top <= highestTop + LEVEL_TOLERANCE);
+    const lastRun = visibleRuns.at(-1);
+    if (!firstRun || !lastRun) return findWholePageOffsets(top, this.size, 0);
+    return { start: top <= 0 ? 0 : firstRun.textOffset, end: lastRun.textOffset + lastRun.length };
   }
 
   disposeView(): void {
     if (this.renderedSection) unpublishSection(this.renderedSection);
-    releaseCanvas(this.canvas);
+    this.image.disposeImage();
     this.element.remove();
     this.page.cleanup();
   }
 
-  /** The previous canvas stays visible, stretched, until the new one is complete. */
-  private async renderCanvas(scale: number): Promise<void> {
-    if (scale === this.renderedScale) return;
-    const { width, height } = this.page.getViewport({ scale: 1 });
-    const viewport = this.page.getViewport({
-      scale: Math.min(scale * devicePixelRatio, Math.sqrt(MAX_CANVAS_PIXELS / (width * height))),
-    });
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width: viewport.width,
-      height: viewport.height,
-    });
-    const canvasContext = canvas.getContext('2d', { alpha: false });
-    if (!canvasContext) throw new Error(`Cannot allocate a ${canvas.width}x${canvas.height} canvas`);
-    await this.page.render({ canvasContext, viewport }).promise;
-    releaseCanvas(this.canvas);
-    this.box.content.prepend(canvas);
-    this.canvas = canvas;
-    this.renderedScale = scale;
+  private detectPaper(): boolean {
+    const { canvas } = this.image.wholePage;
+    this.isPaper ??= canvas !== null && isMostlyPaper(canvas);
+    return this.isPaper;
   }
 
-  private async renderTextLayer(scale: number): Promise<void> {
-    const textContent = await readTextContent(this.page);
-    const container = Object.assign(document.createElement('div'), { className: 'pdf-text' });
-    const textLayer = new TextLayer({
-      textContentSource: textContent,
-      container,
-      viewport: this.page.getViewport({ scale }),
-    });
-    await textLayer.render();
-    this.box.content.append(container);
-    const { text, runs } = buildPageText(textContent.items.filter((item) => 'str' in item));
-    this.textLength = text.length;
-    this.renderedSection = {
-      sectionIndex: this.page.pageNumber - 1,
-      runs: runs.flatMap((run) => {
-        const source = textLayer.textDivs[run.source]?.firstChild;
-        return source ? [{ ...run, source }] : [];
-      }),
-      document,
-      markContainer: this.box.content.insertBefore(createMarkContainer(document), container),
-    };
+  private async addTextAndLinks(scale: number): Promise<RenderedSection> {
+    const { element, runs, textLength } = await renderTextLayer(this.page, scale);
+    const markContainer = createMarkContainer(document);
+    this.element.append(markContainer, element);
+    this.runs = runs;
+    this.textLength = textLength;
+    // Closing the book rejects this request. A page is also readable without its links.
+    createLinkElements(this.pdf, this.page).then(
+      (links) => this.element.append(...links),
+      (error: unknown) => this.element.isConnected && logError('createLinkElements', error),
+    );
+    return { sectionIndex: this.page.pageNumber - 1, runs, document, markContainer };
   }
 }

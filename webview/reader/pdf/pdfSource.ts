@@ -5,16 +5,24 @@ import type { StoredFile } from '@/webview/shared/protocol';
 import type { ReaderHost, SectionSource } from '../types';
 import { PdfPageView } from './pdfPageView';
 
+const A4_ASPECT_RATIO = Math.SQRT1_2;
+
+/** Until they are loaded, all pages are assumed to have the shape of the page `samplePageIndex`. */
 export async function createPdfSource(
   file: StoredFile,
   manifest: PdfManifest,
   host: ReaderHost,
+  samplePageIndex: number,
 ): Promise<SectionSource> {
   const pdf = await openPdf(file, host);
+  const samplePage = await pdf.getPage(samplePageIndex + 1).catch(() => null);
+  const sampleSize = samplePage?.getViewport({ scale: 1 });
+  const aspectRatio = sampleSize ? sampleSize.width / sampleSize.height : A4_ASPECT_RATIO;
   return {
     sectionCount: manifest.pageCount,
     direction: manifest.direction,
-    createView: async (sectionIndex) => new PdfPageView(await pdf.getPage(sectionIndex + 1)),
+    getSectionShape: () => ({ type: 'fixed', aspectRatio, pageSpread: null }),
+    createView: async (sectionIndex) => new PdfPageView(pdf, await pdf.getPage(sectionIndex + 1)),
     disposeSource: () => void pdf.destroy(),
   };
 }

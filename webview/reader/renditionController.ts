@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+
+import { logError } from '@/utils/logging';
+
+import { Rendition } from './layout/rendition';
+import type { DisplaySettings, OpenBookParams } from './protocol';
+import type { ReaderHost, SectionSource, ViewLayout } from './types';
+
+type Command = (rendition: Rendition) => Promise<void> | undefined;
+
+function createLayout(settings: DisplaySettings): ViewLayout {
+  const { style } = document.documentElement;
+  style.setProperty('--page-color', settings.colors.page);
+  // The two appended hexadecimal digits are an alpha value.
+  style.setProperty('--page-edge-color', `${settings.colors.text}26`);
+  return { settings, size: { width: innerWidth, height: innerHeight } };
+}
+
+/** Owns the open book. Commands run serially, so that rapid page turns accumulate instead of racing. */
+export class RenditionController {
+  rendition: Rendition | null = null;
+  private readonly enqueueTask = pLimit(1);
+  private latestSettings: DisplaySettings | null = null;
+
+  constructor(private readonly host: ReaderHost) {
+    addEventListener('resize', () => this.startCommand((rendition) => this.updateLayout(rendition)));
+  }
+
+  isIdle(): boolean {
+    return this.enqueueTask.activeCount === 0;
+  }
+
+  /** Has no effect when no book is open. */
+  runCommand(command: Command): Promise<void> {
+    return this.enqueueTask(() => (this.rendition ? command(this.rendition) : undefined));
+  }
+
+  /** Runs a command that has no caller to report a failure to. */
+  startCommand(command: Command): void {
+    this.runCommand(command).catch((error: unknown) => logError('Reader command', error));
+  }
+
+  openBook({ sessionId, position, settings }: OpenBookParams, openSource: () => Promise<SectionSource>) {
+    this.latestSettings = settings;
+    return this.enqueueTask(async () => {
+      this.disposeRendition();
+      const layout = createLayout(settings);
+      this.rendition = new Rendition(await openSource(), layout, position, {
+        onLocationChange: (report) => void this.host.reportLocation({ sessionId, report }),
+        onRetry: () => this.startCommand((rendition) => rendition.reloadFailedSections()),
+      });
+      await this.rendition.goToPosition(position, 'restore');
+    });
+  }
+
+  closeBook(): Promise<void> {
+    return this.enqueueTask(() => this.disposeRendition());
+  }
+
+  applySettings(settings: DisplaySettings): Promise<void> {
+    this.latestSettings = settings;
+    return this.runCommand((rendition) => this.updateLayout(rendition));
+  }
+
+  /** Applies the result of a zoom gesture without waiting for the app, which then sends the same value. */
+  async applyZoom(zoom: number): Promise<void> {
+    if (!this.latestSettings) return;
+    void this.host.reportZoom(zoom);
+    await this.applySettings({ ...this.latestSettings, zoom });
+  }
+
+  /** Applies only the latest settings and window size, which skips the intermediate values of a slider drag. */
+  private async updateLayout(rendition: Rendition): Promise<void> {
+    const currentLayout = rendition.navigator.layout;
+    const layout = createLayout(this.latestSettings ?? currentLayout.settings);
+    if (JSON.stringify(layout) !== JSON.stringify(currentLayout)) await rendition.applyLayout(layout);
+  }
+
+  private disposeRendition(): void {
+    this.rendition?.disposeRendition();
+    this.rendition = null;
+  }
+}
