@@ -22,8 +22,11 @@ interface SheetProps {
   children: ReactNode;
   /** Pinned below the body, normally the main button. */
   footer?: ReactNode;
-  /** `content` scrolls and pads the body. `full` has a fixed height, for a body that is its own list. */
-  height?: 'content' | 'full';
+  /**
+   * `content` scrolls and pads the body. `short` does the same and leaves more of the screen visible.
+   * `full` has a fixed height, for a body that is its own list.
+   */
+  height?: 'content' | 'short' | 'full';
   hasScrim?: boolean;
 }
 
@@ -66,7 +69,11 @@ function SheetPanel({ title, onClose, children, footer, height = 'content' }: Sh
         {height === 'full' ? (
           <View className="flex-1">{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-1">
+          <ScrollView
+            style={height === 'short' && styles.shortBody}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-5 pb-5 pt-1"
+          >
             {children}
           </ScrollView>
         )}
@@ -87,5 +94,6 @@ export function Sheet(props: SheetProps) {
 
 const styles = StyleSheet.create({
   panel: { marginTop: 'auto', alignSelf: 'center', width: '100%', maxWidth: 560, maxHeight: '85%' },
+  shortBody: { maxHeight: 360 },
   fullHeight: { height: '85%' },
 });

@@ -2,8 +2,11 @@ import type { FeatureDescriptor } from '@/services/features';
 import { flushProgressOnBackground } from '@/services/reading/progress';
 
 import { AppearanceButton } from './components/AppearanceButton';
+import { AutoScrollButton } from './components/AutoScrollButton';
+import { AutoScrollPill } from './components/AutoScrollPill';
 import { ContentsButton } from './components/ContentsButton';
 import { ReaderLayer } from './components/ReaderLayer';
+import { ReadingSettingsGroup } from './components/ReadingSettingsGroup';
 import { ReaderRoute } from './screens/ReaderRoute';
 import { readerMenuActions } from './services/menuActions';
 import { startPaceTracker } from './services/paceTracker';
@@ -21,6 +24,9 @@ export const readerFeature: FeatureDescriptor = {
   readerToolbarItems: [
     { order: 10, Component: ContentsButton },
     { order: 30, Component: AppearanceButton },
+    { order: 40, Component: AutoScrollButton },
   ],
   startupTasks: [startSurfaceController, startMarkController, flushProgressOnBackground, startPaceTracker],
+  readerDockedBars: [AutoScrollPill],
+  settingsGroups: [{ order: 20, Group: ReadingSettingsGroup }],
 };

@@ -27,7 +27,8 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
     openBook: (params) => controller.openBook(params, () => openSource(params)),
     closeBook: () => controller.closeBook(),
     applySettings: (settings) => controller.applySettings(settings),
-    goToPosition: (position) => controller.runCommand((rendition) => rendition.goToPosition(position, 'jump')),
+    goToPosition: (position) =>
+      controller.runCommand((rendition) => rendition.goToPosition(position, 'jump')),
     turnPage: (step) => controller.runCommand(({ navigator }) => navigator.turnPage(step)),
     setAutoScroll: (autoScroll) => inputController.setAutoScroll(autoScroll),
     focusPage: () => window.focus(),

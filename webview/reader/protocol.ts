@@ -10,7 +10,7 @@ const sessionId = z.int();
 
 export const ZOOM_LIMITS = { minimum: 50, maximum: 400 };
 
-const displaySettingsSchema = z.object({
+export const displaySettingsSchema = z.object({
   layout: z.enum(['paged', 'vertical']),
   colors: z.object({ isDark: z.boolean(), page: z.string(), text: z.string(), link: z.string() }),
   /** True when `colors` replace the colors that the book specifies. */

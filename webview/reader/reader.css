@@ -49,7 +49,9 @@ body {
   justify-items: center;
   box-sizing: border-box;
   padding: 32px;
-  font: 500 16px/22px system-ui, sans-serif;
+  font:
+    500 16px/22px system-ui,
+    sans-serif;
   text-align: center;
 }
 

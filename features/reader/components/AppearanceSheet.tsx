@@ -1,53 +1,64 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { SettingsSwitchRow } from '@/components/SettingsGroup';
 import { Sheet } from '@/components/Sheet';
-import { StepperSlider } from '@/components/Slider';
-import { useFormatters } from '@/hooks/useFormatters';
 import {
-  FONT_SIZE_RANGE,
+  findActiveBookPrefs,
   saveReadingPrefs,
+  setBookOnlyPrefs,
+  usePrefsStore,
   useReadingPrefs,
-  ZOOM_RANGE,
   type ReadingPrefs,
 } from '@/services/reading/readingPrefs';
 import { useReaderSession } from '@/services/reading/session';
 import { showErrorToast } from '@/services/toasts';
 
 import { useReadingTheme } from '../hooks/useReadingTheme';
+import { ChoiceRow, ScreenRows, SliderRow, SwitchRow, TypographyRows } from './PrefsRows';
 import { ThemeSwatches } from './ThemeSwatches';
 
 function changePrefs(changes: Partial<ReadingPrefs>): void {
   saveReadingPrefs(changes).catch(showErrorToast);
 }
 
+/** Shows only the rows that affect the open book. */
+function BookPrefsRows() {
+  const { t } = useTranslation();
+  const prefs = useReadingPrefs();
+  const isBookOnly = usePrefsStore((state) => findActiveBookPrefs(state) !== undefined);
+  const manifest = useReaderSession(({ session }) => session?.manifest);
+  const canReflow = useReaderSession(
+    ({ session }) => session?.book.format === 'pdf' && session.book.hasTextLayer,
+  );
+  const fixedLayoutFlags =
+    manifest?.format === 'epub'
+      ? manifest.sections.map(({ isFixedLayout }) => isFixedLayout)
+      : [!(canReflow && prefs.isPdfReflowed)];
+  return (
+    <View className="-mx-4">
+      <ChoiceRow name="layout" value={prefs.layout} onChange={changePrefs} />
+      {canReflow && <SwitchRow name="isPdfReflowed" value={prefs.isPdfReflowed} onChange={changePrefs} />}
+      {fixedLayoutFlags.includes(false) && <TypographyRows prefs={prefs} onChange={changePrefs} />}
+      {fixedLayoutFlags.includes(true) && <SliderRow name="zoom" value={prefs.zoom} onChange={changePrefs} />}
+      <ScreenRows prefs={prefs} onChange={changePrefs} />
+      <SettingsSwitchRow
+        title={t('layout.bookOnly')}
+        description={t('layout.bookOnlyDescription')}
+        value={isBookOnly}
+        onChange={(isEnabled) => void setBookOnlyPrefs(isEnabled).catch(showErrorToast)}
+      />
+    </View>
+  );
+}
+
 export function AppearanceSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
-  const { fontSize, zoom } = useReadingPrefs();
   const themeName = useReadingTheme().name;
-  const manifest = useReaderSession(({ session }) => session?.manifest);
-  const isReflowable =
-    manifest?.format === 'epub' && manifest.sections.some(({ isFixedLayout }) => !isFixedLayout);
   return (
-    <Sheet title={t('reader.appearance')} hasScrim={false} onClose={onClose}>
+    <Sheet title={t('reader.appearance')} height="short" hasScrim={false} onClose={onClose}>
       <ThemeSwatches value={themeName} onChange={(theme) => changePrefs({ theme })} />
-      {isReflowable ? (
-        <StepperSlider
-          label={t('reader.fontSize')}
-          range={FONT_SIZE_RANGE}
-          value={fontSize}
-          valueLabel={String(fontSize)}
-          onChange={(value) => changePrefs({ fontSize: value })}
-        />
-      ) : (
-        <StepperSlider
-          label={t('reader.zoom')}
-          range={ZOOM_RANGE}
-          value={zoom}
-          valueLabel={formatPercent(zoom / 100)}
-          onChange={(value) => changePrefs({ zoom: value })}
-        />
-      )}
+      <BookPrefsRows />
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layerStyles } from '@/components/layerStyles';
 import { PageWebView } from '@/components/PageWebView';
 import { ThemedView } from '@/components/theme';
-import { useReadingPrefs } from '@/services/reading/readingPrefs';
 import { useReaderSession } from '@/services/reading/session';
 
+import { usePublishDisplaySettings } from '../hooks/usePublishDisplaySettings';
 import { useReadingTheme } from '../hooks/useReadingTheme';
 import { readerConnection } from '../services/webSurface';
-import { updateReaderState, useReaderState } from '../store';
+import { useReaderState } from '../store';
 import { BottomBar } from './BottomBar';
 import { ContributedViews } from './Contributions';
 import { NativePdfSurface } from './NativePdfSurface';
@@ -26,16 +25,8 @@ export function ReaderLayer() {
   const isFocused = useReaderState((state) => state.isFocused);
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
-  const { name: themeName, colors, interfaceTheme } = useReadingTheme();
-  const { fontSize, zoom } = useReadingPrefs();
-
-  useEffect(
-    () =>
-      updateReaderState({
-        displaySettings: { colors, overridesColors: themeName !== 'light', fontSize, zoom },
-      }),
-    [colors, themeName, fontSize, zoom],
-  );
+  const { interfaceTheme } = useReadingTheme();
+  usePublishDisplaySettings();
 
   return (
     <ThemedView

@@ -20,6 +20,8 @@ export async function followLink(target: LinkTarget): Promise<void> {
     if (EXTERNAL_URL_PATTERN.test(target.url)) openPanel({ type: 'externalLink', url: target.url });
     return;
   }
+  if (target.type === 'position') return goToPosition(target.position);
+  if (target.type !== 'anchor') return;
   const anchor = (await loadAnchorIndex(session.book))[target.anchorKey];
   if (anchor) await goToLinkTarget({ sectionIndex: anchor[0], offset: anchor[1] });
 }

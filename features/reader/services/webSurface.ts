@@ -2,10 +2,12 @@ import { restoreEpubSection } from '@/services/content/preparedFiles';
 import { findBook } from '@/services/library/books';
 import { fileRangeHandlers } from '@/services/pages/fileRanges';
 import { PageConnection } from '@/services/pages/pageConnection';
+import { setGestureZoom } from '@/services/reading/readingPrefs';
 import { reportLocation } from '@/services/reading/session';
 import { readerHostMethods, readerMethods } from '@/webview/reader/protocol';
 
 import { toggleBars, useReaderState } from '../store';
+import { pauseAutoScroll } from './autoScroll';
 import { followLink } from './links';
 import { reportSelection } from './selectionReports';
 
@@ -17,6 +19,8 @@ export const readerConnection = new PageConnection('reader', readerMethods, read
   },
   reportCenterTap: toggleBars,
   reportLinkPress: followLink,
+  reportZoom: setGestureZoom,
+  reportAutoScrollPause: pauseAutoScroll,
   async restoreSection({ bookId, sectionIndex }) {
     const book = findBook(bookId);
     if (book) await restoreEpubSection(book, sectionIndex);

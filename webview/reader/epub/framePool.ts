@@ -30,8 +30,7 @@ export class FramePool {
 
   releaseFrame(frame: Frame): void {
     frame.document.documentElement.replaceChildren();
-    for (const element of [frame.element, frame.iframe])
-      element.removeAttribute('style');
+    for (const element of [frame.element, frame.iframe]) element.removeAttribute('style');
     this.idleFrames.push(Promise.resolve(frame));
   }
 

@@ -97,7 +97,10 @@ export class InputController implements InputHandlers {
 
   private detectDoubleTap(point: Point, handleSingleTap: () => void): void {
     const previousTap = this.pendingTap;
-    if (previousTap && Math.hypot(point.x - previousTap.point.x, point.y - previousTap.point.y) < DOUBLE_TAP_TOLERANCE_PX) {
+    if (
+      previousTap &&
+      Math.hypot(point.x - previousTap.point.x, point.y - previousTap.point.y) < DOUBLE_TAP_TOLERANCE_PX
+    ) {
       clearTimeout(previousTap.timeout);
       this.pendingTap = null;
       void this.toggleZoom(point);

@@ -130,7 +130,10 @@ export class Paginator implements SectionNavigator {
     this.position = anchor ?? start;
     this.onLocationChange({
       position: this.position,
-      visibleRange: { start, end: { sectionIndex: lastIndex, offset: lastView.getPageOffsets(pageIndex).end } },
+      visibleRange: {
+        start,
+        end: { sectionIndex: lastIndex, offset: lastView.getPageOffsets(pageIndex).end },
+      },
       isAtEnd: !hasPageInSpread(page, 1) && !this.hasAdjacentSpread(page, 1),
       cause,
     });

@@ -99,7 +99,9 @@ export class Scroller implements SectionNavigator {
     do {
       await stack.loadSections([...requiredIndexes]);
       const shift = this.anchorShift * stack.heights.getHeight(sectionIndex);
-      stack.scrollToDistance(Math.round(this.getLineDistance() + Math.max(shift, -this.layout.size.height / 2)));
+      stack.scrollToDistance(
+        Math.round(this.getLineDistance() + Math.max(shift, -this.layout.size.height / 2)),
+      );
       stack.listVisibleSections().forEach((index) => requiredIndexes.add(index));
     } while (requiredIndexes.size > stack.views.size);
     stack.centerHorizontally();

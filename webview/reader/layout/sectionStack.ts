@@ -110,7 +110,8 @@ export class SectionStack {
   private addView(sectionIndex: number, view: SectionView): void {
     if (this.views.has(sectionIndex)) return;
     const anchorIndex = this.listVisibleSections().find((index) => this.views.has(index));
-    const isAboveScreen = sectionIndex < (anchorIndex ?? this.heights.findSectionIndex(this.getScrollDistance()));
+    const isAboveScreen =
+      sectionIndex < (anchorIndex ?? this.heights.findSectionIndex(this.getScrollDistance()));
     const gap = this.source.getSectionShape(sectionIndex).type === 'fixed' ? PAGE_GAP_PX : 0;
     const heightChange = this.heights.setHeight(sectionIndex, view.size.height + gap);
     if (isAboveScreen) this.origin += heightChange;
@@ -123,7 +124,11 @@ export class SectionStack {
     resizeStage({ width: this.width, height }, this.layout);
     const entries = [...this.views].sort(([first], [second]) => first - second);
     for (const [index, view] of entries)
-      showView(view, Math.floor((this.width - view.size.width) / 2), this.heights.getTop(index) - this.origin);
+      showView(
+        view,
+        Math.floor((this.width - view.size.width) / 2),
+        this.heights.getTop(index) - this.origin,
+      );
     setReadingOrder(entries.map(([, view]) => view));
   }
 }

@@ -1,4 +1,8 @@
-import { RenderingCancelledException, type PDFPageProxy, type RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  RenderingCancelledException,
+  type PDFPageProxy,
+  type RenderTask,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** A part of a page. All values are fractions of the page size. */
 export interface PageRegion {
@@ -11,7 +15,8 @@ export interface PageRegion {
 export const WHOLE_PAGE: PageRegion = { left: 0, top: 0, width: 1, height: 1 };
 
 export function positionInPage({ style }: HTMLElement, region: PageRegion): void {
-  for (const [property, fraction] of Object.entries(region)) style.setProperty(property, `${fraction * 100}%`);
+  for (const [property, fraction] of Object.entries(region))
+    style.setProperty(property, `${fraction * 100}%`);
 }
 
 /** A zero size frees the backing store immediately, which garbage collection does not. */
@@ -40,7 +45,11 @@ export class PageCanvas {
     });
     const canvasContext = canvas.getContext('2d', { alpha: false });
     if (!canvasContext) throw new Error(`Cannot allocate a ${canvas.width}x${canvas.height} canvas`);
-    const viewport = this.page.getViewport({ scale, offsetX: -width * region.left, offsetY: -height * region.top });
+    const viewport = this.page.getViewport({
+      scale,
+      offsetX: -width * region.left,
+      offsetY: -height * region.top,
+    });
     try {
       this.renderTask = this.page.render({ canvasContext, viewport });
       await this.renderTask.promise;

@@ -16,7 +16,9 @@ function findVisibleRegion(element: HTMLElement): PageRegion | null {
   const width = clampNumber((innerWidth - rect.left) / rect.width, 0, 1) - left;
   const height = clampNumber((innerHeight - rect.top) / rect.height, 0, 1) - top;
   const isVisible = width * rect.width >= 1 && height * rect.height >= 1;
-  return isVisible && getComputedStyle(element).visibility === 'visible' ? { left, top, width, height } : null;
+  return isVisible && getComputedStyle(element).visibility === 'visible'
+    ? { left, top, width, height }
+    : null;
 }
 
 /**
@@ -50,7 +52,9 @@ export class PageImage {
   renderDetail(): void {
     const region = this.screenScale > this.maxScale ? findVisibleRegion(this.element) : null;
     if (!region) return this.detail.clearCanvas();
-    this.detail.renderRegion(region, this.screenScale).catch((error: unknown) => logError('renderDetail', error));
+    this.detail
+      .renderRegion(region, this.screenScale)
+      .catch((error: unknown) => logError('renderDetail', error));
   }
 
   disposeImage(): void {

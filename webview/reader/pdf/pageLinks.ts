@@ -26,7 +26,11 @@ function convertRectToRegion(page: PDFPageProxy, rect: number[]): PageRegion {
 }
 
 function createLink(target: LinkTarget, label: string, region: PageRegion): HTMLElement {
-  const link = Object.assign(document.createElement('a'), { className: 'pdf-link', href: '#', draggable: false });
+  const link = Object.assign(document.createElement('a'), {
+    className: 'pdf-link',
+    href: '#',
+    draggable: false,
+  });
   link.setAttribute('aria-label', label);
   positionInPage(link, region);
   setElementTarget(link, target);
@@ -43,7 +47,11 @@ export async function createLinkElements(pdf: PDFDocumentProxy, page: PDFPagePro
       if (url) return createLink({ type: 'external', url }, url, region);
       const sectionIndex = dest ? await resolveDestination(pdf, dest) : null;
       if (sectionIndex === null) return [];
-      return createLink({ type: 'position', position: { sectionIndex, offset: 0 } }, String(sectionIndex + 1), region);
+      return createLink(
+        { type: 'position', position: { sectionIndex, offset: 0 } },
+        String(sectionIndex + 1),
+        region,
+      );
     });
   return (await Promise.all(links)).flat();
 }

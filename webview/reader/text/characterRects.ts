@@ -5,7 +5,11 @@ import { createDomRange } from './domText';
 
 /** Returns the box of the first rendered character at or after `textOffset`. */
 export function findCharacterRect(runs: readonly TextRun<Node>[], textOffset: number): DOMRect | undefined {
-  for (let index = findFloorIndex(runs, (run) => run.textOffset <= textOffset); index < runs.length; index++) {
+  for (
+    let index = findFloorIndex(runs, (run) => run.textOffset <= textOffset);
+    index < runs.length;
+    index++
+  ) {
     const run = getItemAt(runs, index);
     const offset = Math.max(textOffset, run.textOffset);
     if (offset >= run.textOffset + run.length) continue;
