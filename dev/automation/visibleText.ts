@@ -28,9 +28,20 @@ function collectVisibleWords(isSectionFrame: boolean): string {
   return words.join(' ');
 }
 
+/** Returns the section frames from top to bottom, which is not their order in the DOM. */
+async function listSectionFrames(readerFrame: Frame): Promise<Frame[]> {
+  const entries = readerFrame.childFrames().map(async (frame) => ({
+    frame,
+    top: await frame.evaluate(() => window.frameElement?.getBoundingClientRect().top ?? 0).catch(() => 0),
+  }));
+  return (await Promise.all(entries))
+    .sort((first, second) => first.top - second.top)
+    .map(({ frame }) => frame);
+}
+
 export async function readVisibleText(page: Page): Promise<string> {
   const readerFrame = findReaderFrame(page);
-  const frames = readerFrame ? [readerFrame, ...readerFrame.childFrames()] : [];
+  const frames = readerFrame ? [readerFrame, ...(await listSectionFrames(readerFrame))] : [];
   // A frame that is detached during the call has no visible text.
   const texts = await Promise.all(
     frames.map((frame) => frame.evaluate(collectVisibleWords, frame !== readerFrame).catch(() => '')),

@@ -117,6 +117,23 @@ export class ReflowableView extends FrameView implements SectionView {
     return this.columnFlow === 'vertical' ? this.frame.window.scrollY : Math.abs(this.frame.window.scrollX);
   }
 
+  /** Returns the offset of the first character on the page `pageIndex` or later. */
+  private getPageStartOffset(pageIndex: number): number {
+    const { length } = this.sectionText.text;
+    if (pageIndex <= 0) return 0;
+    if (pageIndex >= this.pageCount) return length;
+    const offsets = this.pageStartOffsets;
+    const startOffset =
+      offsets.get(pageIndex) ??
+      findFirstOffset(
+        offsets.get(pageIndex - 1) ?? 0,
+        offsets.get(pageIndex + 1) ?? length,
+        (offset) => this.findPageIndex(offset) >= pageIndex,
+      );
+    offsets.set(pageIndex, startOffset);
+    return startOffset;
+  }
+
   private updateStyles(layout: ViewLayout): void {
     const geometry = computeGeometry(layout, this.columnFlow);
     this.pageStride = geometry.pageStride;
