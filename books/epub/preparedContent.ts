@@ -15,7 +15,6 @@ export interface PreparedStylesheet {
   readonly resources: readonly ResourceReference[];
 }
 
-/** The content of a section file. */
 export interface PreparedSection {
   /**
    * Well-formed XHTML without scripts or remote URLs. Resources and `<link>` stylesheets use resource
@@ -24,6 +23,12 @@ export interface PreparedSection {
   readonly markup: string;
   readonly stylesheetIds: readonly number[];
   readonly resources: readonly ResourceReference[];
+}
+
+/** The content of a section file. */
+export interface SectionFile extends PreparedSection {
+  /** Copies of its small stylesheets by resource ID, so that most sections load with one file read. */
+  readonly embeddedStylesheets: Readonly<Record<number, PreparedStylesheet | undefined>>;
 }
 
 /** The content of the anchors file: the text range of each link target, by anchor key. */

@@ -11,6 +11,7 @@ import { ReaderRoute } from './screens/ReaderRoute';
 import { readerMenuActions } from './services/menuActions';
 import { startPaceTracker } from './services/paceTracker';
 import { startMarkController } from './services/markController';
+import { preloadLastBook } from './services/preloadLastBook';
 import { startSurfaceController } from './services/surfaceController';
 
 export { useReadingTheme } from './hooks/useReadingTheme';
@@ -26,7 +27,13 @@ export const readerFeature: FeatureDescriptor = {
     { order: 30, Component: AppearanceButton },
     { order: 40, Component: AutoScrollButton },
   ],
-  startupTasks: [startSurfaceController, startMarkController, flushProgressOnBackground, startPaceTracker],
+  startupTasks: [
+    startSurfaceController,
+    startMarkController,
+    flushProgressOnBackground,
+    startPaceTracker,
+    preloadLastBook,
+  ],
   readerDockedBars: [AutoScrollPill],
   settingsGroups: [{ order: 20, Group: ReadingSettingsGroup }],
 };

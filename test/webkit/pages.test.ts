@@ -61,6 +61,7 @@ async function openInWebKit(format, layout = 'paged') {
   await connection.client.openBook({
     sessionId: 0,
     bookId: book.id,
+    format: book.format,
     file: { path: book.filePath, size: book.fileSize },
     position: START_POSITION,
     settings: {

@@ -1,12 +1,10 @@
-import type { BookManifest } from '@/books/manifest';
-import { getBookPaths } from '@/books/storageLayout';
 import type { RpcHandlers } from '@/utils/rpc';
-import { readStoredFile } from '@/webview/shared/files';
 
-import { createEpubSource } from './epub/epubSource';
+import { openEpubSource } from './epub/epubSource';
 import { FramePool } from './epub/framePool';
 import { listenForInput } from './input/gestures';
 import { InputController } from './input/inputController';
+import { createMarkHandlers } from './marks/markHandlers';
 import type { OpenBookParams, readerMethods } from './protocol';
 import { RenditionController } from './renditionController';
 import type { ReaderHost, SectionSource } from './types';
@@ -17,13 +15,13 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
   const framePool = new FramePool((frameDocument) => listenForInput(frameDocument, inputController));
   listenForInput(document, inputController);
 
-  async function openSource({ bookId, file, position }: OpenBookParams): Promise<SectionSource> {
-    const manifest: BookManifest = JSON.parse(await readStoredFile(getBookPaths(bookId).manifest, 'text'));
-    if (manifest.format === 'epub') return createEpubSource(bookId, manifest, framePool, host);
-    return (await import('./pdf/pdfSource')).createPdfSource(file, manifest, host, position.sectionIndex);
+  async function openSource(params: OpenBookParams): Promise<SectionSource> {
+    if (params.format === 'epub') return openEpubSource(params, framePool, host);
+    return (await import('./pdf/pdfSource')).openPdfSource(params, host);
   }
 
   return {
+    ...createMarkHandlers(host),
     openBook: (params) => controller.openBook(params, () => openSource(params)),
     closeBook: () => controller.closeBook(),
     applySettings: (settings) => controller.applySettings(settings),

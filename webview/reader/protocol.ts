@@ -29,8 +29,10 @@ export const displaySettingsSchema = z.object({
 });
 
 const openBookParamsSchema = z.object({
-  sessionId,
+  /** Null preloads the book: it reports no location, and the next opening of the same content reuses it. */
+  sessionId: sessionId.nullable(),
   bookId: z.uuid(),
+  format: z.enum(['epub', 'pdf']),
   file: storedFileSchema,
   position: textPositionSchema,
   settings: displaySettingsSchema,

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { logError } from '@/utils/logging';
 
 import { Rendition } from './layout/rendition';
-import type { DisplaySettings, OpenBookParams } from './protocol';
+import type { DisplaySettings, LocationReport, OpenBookParams } from './protocol';
 import type { ReaderHost, SectionSource, ViewLayout } from './types';
 
 type Command = (rendition: Rendition) => Promise<void> | undefined;
@@ -21,6 +21,8 @@ export class RenditionController {
   rendition: Rendition | null = null;
   private readonly enqueueTask = pLimit(1);
   private latestSettings: DisplaySettings | null = null;
+  private sessionId: number | null = null;
+  private contentKey = '';
 
   constructor(private readonly host: ReaderHost) {
     addEventListener('resize', () => this.startCommand((rendition) => this.updateLayout(rendition)));
@@ -40,15 +42,23 @@ export class RenditionController {
     this.runCommand(command).catch((error: unknown) => logError('Reader command', error));
   }
 
-  openBook({ sessionId, position, settings }: OpenBookParams, openSource: () => Promise<SectionSource>) {
+  openBook(params: OpenBookParams, openSource: () => Promise<SectionSource>): Promise<void> {
+    const { sessionId, position, settings, ...content } = params;
+    const contentKey = JSON.stringify(content);
     this.latestSettings = settings;
     return this.enqueueTask(async () => {
-      this.disposeRendition();
-      const layout = createLayout(settings);
-      this.rendition = new Rendition(await openSource(), layout, position, {
-        onLocationChange: (report) => void this.host.reportLocation({ sessionId, report }),
-        onRetry: () => this.startCommand((rendition) => rendition.reloadFailedSections()),
-      });
+      if (this.rendition && this.sessionId === null && this.contentKey === contentKey) {
+        await this.updateLayout(this.rendition);
+      } else {
+        this.disposeRendition();
+        const layout = createLayout(settings);
+        this.rendition = new Rendition(await openSource(), layout, position, {
+          onLocationChange: (report) => this.reportLocation(report),
+          onRetry: () => this.startCommand((rendition) => rendition.reloadFailedSections()),
+        });
+      }
+      this.sessionId = sessionId;
+      this.contentKey = contentKey;
       await this.rendition.goToPosition(position, 'restore');
     });
   }
@@ -74,6 +84,10 @@ export class RenditionController {
     const currentLayout = rendition.navigator.layout;
     const layout = createLayout(this.latestSettings ?? currentLayout.settings);
     if (JSON.stringify(layout) !== JSON.stringify(currentLayout)) await rendition.applyLayout(layout);
+  }
+
+  private reportLocation(report: LocationReport): void {
+    if (this.sessionId !== null) void this.host.reportLocation({ sessionId: this.sessionId, report });
   }
 
   private disposeRendition(): void {

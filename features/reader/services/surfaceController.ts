@@ -9,7 +9,7 @@ import { logError } from '@/utils/logging';
 import { updateReaderState, useReaderState } from '../store';
 import { nativeSurface } from './nativeSurface';
 import { selectRenderer } from './selectRenderer';
-import { readerConnection, readerPage } from './webSurface';
+import { describeBook, readerConnection, readerPage } from './webSurface';
 
 /** A book that terminates the WebView this many times in a row is reported as failed. */
 const MAX_OPEN_ATTEMPTS = 3;
@@ -34,13 +34,7 @@ async function openInPage({ id: sessionId, book }: ReaderSession): Promise<void>
   const settings = useReaderState.getState().displaySettings;
   let position = getPosition();
   if (!position || !settings) return;
-  await readerPage.openBook({
-    sessionId,
-    bookId: book.id,
-    file: { path: book.filePath, size: book.fileSize },
-    position,
-    settings,
-  });
+  await readerPage.openBook({ ...describeBook(book), sessionId, position, settings });
   while (useReaderState.getState().renderer === 'native' && position && position !== getPosition()) {
     position = getPosition();
     if (position) await readerPage.goToPosition(position);

@@ -1,5 +1,5 @@
 import { restoreEpubSection } from '@/services/content/preparedFiles';
-import { findBook } from '@/services/library/books';
+import { findBook, type Book } from '@/services/library/books';
 import { fileRangeHandlers } from '@/services/pages/fileRanges';
 import { PageConnection } from '@/services/pages/pageConnection';
 import { setGestureZoom } from '@/services/reading/readingPrefs';
@@ -28,3 +28,8 @@ export const readerConnection = new PageConnection('reader', readerMethods, read
 });
 
 export const readerPage = readerConnection.client;
+
+/** Returns the parameters of `openBook` that identify the content. */
+export function describeBook({ id, format, filePath, fileSize }: Book) {
+  return { bookId: id, format, file: { path: filePath, size: fileSize } };
+}

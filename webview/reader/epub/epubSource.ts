@@ -1,6 +1,8 @@
 import type { EpubManifest } from '@/books/manifest';
 import { getItemAt } from '@/utils/arrays';
 
+import type { OpenBookParams } from '../protocol';
+import { readManifest } from '../readManifest';
 import type { ReaderHost, SectionSource } from '../types';
 import { FixedLayoutView } from './fixedLayoutView';
 import type { FramePool } from './framePool';
@@ -9,13 +11,14 @@ import { SectionLoader, type LoadedSection } from './sectionLoader';
 
 const DEFAULT_ASPECT_RATIO = 2 / 3;
 
-export function createEpubSource(
-  bookId: string,
-  manifest: EpubManifest,
+export async function openEpubSource(
+  { bookId, position }: OpenBookParams,
   pool: FramePool,
   host: ReaderHost,
-): SectionSource {
+): Promise<SectionSource> {
   const loader = new SectionLoader(bookId);
+  loader.prefetchSection(position.sectionIndex);
+  const manifest = await readManifest<EpubManifest>(bookId);
 
   async function loadOrRestoreSection(sectionIndex: number): Promise<LoadedSection> {
     try {

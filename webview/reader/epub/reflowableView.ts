@@ -1,6 +1,8 @@
 import type { OffsetRange } from '@/books/text/extractText';
+import { OBJECT_CHARACTER } from '@/books/text/types';
 import { clampNumber } from '@/utils/numbers';
 
+import { resizeElement } from '../layout/stage';
 import { findCharacterRect, findFirstOffset } from '../text/characterRects';
 import { publishSection } from '../text/renderedSections';
 import type { SectionView, ViewLayout } from '../types';
@@ -44,6 +46,7 @@ export class ReflowableView extends FrameView implements SectionView {
     if (layout.settings.layout === 'paged') {
       this.spacer.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: 0; block-size: 1px; inline-size: ${this.pageCount * this.pageStride}px`;
       root.append(this.spacer);
+      if (this.pageCount === 1 && this.sectionText.text === OBJECT_CHARACTER) this.shrinkToImage();
     } else {
       this.resizeView(layout, { width: layout.size.width, height: this.measureScrolledHeight(layout) });
       this.showPage(0, 0);
@@ -157,6 +160,14 @@ export class ReflowableView extends FrameView implements SectionView {
     else if (direction === 'rtl') this.columnFlow = 'rtl';
     Object.assign(frameDocument.documentElement.style, { writingMode, direction });
     if (this.columnFlow === 'vertical') this.updateStyles(layout);
+  }
+
+  /** The paginator centers a view that is smaller than the screen. */
+  private shrinkToImage(): void {
+    const rect = findCharacterRect(this.sectionText.runs, 0);
+    if (!rect) return;
+    this.size = { ...this.size, height: Math.min(Math.ceil(rect.top + rect.bottom), this.size.height) };
+    resizeElement(this.element, this.size);
   }
 
   /** `scrollHeight` is at least the height of the frame, which can exceed that of the rows. */

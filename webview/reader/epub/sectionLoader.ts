@@ -2,9 +2,9 @@ import type { FontObfuscation } from '@/books/epub/encryption';
 import {
   formatResourceUrl,
   RESOURCE_URL_PATTERN,
-  type PreparedSection,
   type PreparedStylesheet,
   type ResourceReference,
+  type SectionFile,
 } from '@/books/epub/preparedContent';
 import { getBookPaths } from '@/books/storageLayout';
 import { containsLetter } from '@/books/text/characters';
@@ -54,18 +54,31 @@ export class SectionLoader {
   private readonly paths;
   private readonly stylesheets = new Map<number, Promise<string>>();
   private readonly stylesheetUrls: ResourceUrls[] = [];
+  private readonly prefetchedFiles = new Map<number, Promise<string | null>>();
 
   constructor(bookId: string) {
     this.paths = getBookPaths(bookId);
   }
 
-  async loadSection(sectionIndex: number): Promise<LoadedSection> {
-    const section: PreparedSection = JSON.parse(
-      await readStoredFile(this.paths.getSection(sectionIndex), 'text'),
+  /** Starts to read a section file. A failure is left for `loadSection` to report. */
+  prefetchSection(sectionIndex: number): void {
+    this.prefetchedFiles.set(
+      sectionIndex,
+      this.readSectionFile(sectionIndex).catch(() => null),
     );
+  }
+
+  async loadSection(sectionIndex: number): Promise<LoadedSection> {
+    const json = (await this.prefetchedFiles.get(sectionIndex)) ?? (await this.readSectionFile(sectionIndex));
+    this.prefetchedFiles.delete(sectionIndex);
+    const section: SectionFile = JSON.parse(json);
     const [urls, stylesheets] = await Promise.all([
       this.loadResources(section.resources),
-      Promise.all(section.stylesheetIds.map((resourceId) => this.loadStylesheet(resourceId))),
+      Promise.all(
+        section.stylesheetIds.map((resourceId) =>
+          this.loadStylesheet(resourceId, section.embeddedStylesheets[resourceId]),
+        ),
+      ),
     ]);
     const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
     if (urls.size > 0) {
@@ -90,6 +103,10 @@ export class SectionLoader {
     this.stylesheetUrls.forEach(revokeUrls);
   }
 
+  private readSectionFile(sectionIndex: number): Promise<string> {
+    return readStoredFile(this.paths.getSection(sectionIndex), 'text');
+  }
+
   private registerImages(sectionDocument: Document, resources: readonly ResourceReference[]): void {
     for (const image of sectionDocument.querySelectorAll('img, image')) {
       const url = image.getAttribute('src') ?? image.getAttribute('href') ?? image.getAttribute('xlink:href');
@@ -109,17 +126,16 @@ export class SectionLoader {
     return new Map(await Promise.all(entries));
   }
 
-  private loadStylesheet(resourceId: number): Promise<string> {
-    const stylesheet = this.stylesheets.get(resourceId) ?? this.readStylesheet(resourceId);
+  private loadStylesheet(resourceId: number, embeddedCopy?: PreparedStylesheet): Promise<string> {
+    const stylesheet = this.stylesheets.get(resourceId) ?? this.readStylesheet(resourceId, embeddedCopy);
     this.stylesheets.set(resourceId, stylesheet);
     stylesheet.catch(() => this.stylesheets.delete(resourceId));
     return stylesheet;
   }
 
-  private async readStylesheet(resourceId: number): Promise<string> {
-    const { css, resources }: PreparedStylesheet = JSON.parse(
-      await readStoredFile(this.paths.getStylesheet(resourceId), 'text'),
-    );
+  private async readStylesheet(resourceId: number, embeddedCopy?: PreparedStylesheet): Promise<string> {
+    const { css, resources }: PreparedStylesheet =
+      embeddedCopy ?? JSON.parse(await readStoredFile(this.paths.getStylesheet(resourceId), 'text'));
     const urls = await this.loadResources(resources);
     this.stylesheetUrls.push(urls);
     return replaceResourceUrls(css, urls);

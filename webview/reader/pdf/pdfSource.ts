@@ -1,21 +1,20 @@
 import type { PdfManifest } from '@/books/manifest';
 import { openPdf } from '@/webview/shared/openPdf';
-import type { StoredFile } from '@/webview/shared/protocol';
 
+import type { OpenBookParams } from '../protocol';
+import { readManifest } from '../readManifest';
 import type { ReaderHost, SectionSource } from '../types';
 import { PdfPageView } from './pdfPageView';
 
 const A4_ASPECT_RATIO = Math.SQRT1_2;
 
-/** Until they are loaded, all pages are assumed to have the shape of the page `samplePageIndex`. */
-export async function createPdfSource(
-  file: StoredFile,
-  manifest: PdfManifest,
+/** Until they are loaded, all pages are assumed to have the shape of the first one shown. */
+export async function openPdfSource(
+  { bookId, file, position }: OpenBookParams,
   host: ReaderHost,
-  samplePageIndex: number,
 ): Promise<SectionSource> {
-  const pdf = await openPdf(file, host);
-  const samplePage = await pdf.getPage(samplePageIndex + 1).catch(() => null);
+  const [pdf, manifest] = await Promise.all([openPdf(file, host), readManifest<PdfManifest>(bookId)]);
+  const samplePage = await pdf.getPage(position.sectionIndex + 1).catch(() => null);
   const sampleSize = samplePage?.getViewport({ scale: 1 });
   const aspectRatio = sampleSize ? sampleSize.width / sampleSize.height : A4_ASPECT_RATIO;
   return {
