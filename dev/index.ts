@@ -3,7 +3,7 @@ import { startApp } from '@/app/startApp';
 import { createBrowserDevice } from './browser/device';
 import { startFileServer } from './browser/storage';
 import { acquireTabLock } from './browser/tabLock';
-import { generateRequestedBooks } from './samples/fillLibrary';
+import { generateRequestedBooks, importRequestedSamples } from './samples/fillLibrary';
 
 async function startBrowserApp(): Promise<void> {
   await acquireTabLock();
@@ -11,6 +11,7 @@ async function startBrowserApp(): Promise<void> {
   await startFileServer();
   await generateRequestedBooks(device);
   startApp(device);
+  importRequestedSamples();
 }
 
 void startBrowserApp();
