@@ -10,6 +10,9 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
+/** The header does not scroll, so at a larger scale it would crowd out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 interface HeaderCardProps {
   title: string;
   subtitle?: string;
@@ -40,11 +43,22 @@ export function HeaderCard({ title, subtitle, onBack, logo, actions, children }:
         )}
         {logo}
         <View className="flex-1">
-          <Text role="heading" variant={onBack ? 'screen-title' : 'heading'} color="white" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={onBack ? 'screen-title' : 'heading'}
+            color="white"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="label" color="white" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="white"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { createCollapsedRange } from '@/books/text/positions';
 import type { TextPosition } from '@/books/text/types';
+import { trackEvent } from '@/services/analytics';
 import { createLocation } from '@/services/content/locations';
 import { getAdapter } from '@/services/device';
 import { updateBook, type Book } from '@/services/library/books';
@@ -52,5 +53,6 @@ export function flushProgressOnBackground(): void {
 }
 
 export function recordBookOpened(book: Book): void {
+  trackEvent('book_opened');
   updateBook(book.id, { lastOpenedAt: Date.now() }).catch(showErrorToast);
 }

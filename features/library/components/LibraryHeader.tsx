@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/components/BrandMark';
-import { HeaderAction, HeaderCard } from '@/components/HeaderCard';
+import { HeaderAction, HeaderCard, MAX_HEADER_FONT_SCALE } from '@/components/HeaderCard';
 import { SearchField } from '@/components/SearchField';
 import { pickAndImportFiles } from '@/features/import';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { listContributions } from '@/services/features';
 
-/** At a font scale of 1, the narrowest window that fits the title, two actions and the Import label. */
-const MIN_LABELED_WIDTH = 384;
+/** Widths at a font scale of 1, each with its gap. They decide which optional parts fit. */
+const WIDTHS = { padding: 60, title: 100, action: 52, logo: 40, importLabel: 68 };
 
 interface LibraryHeaderProps {
   hasBooks: boolean;
@@ -21,6 +21,9 @@ export function LibraryHeader({ hasBooks, searchInput, onSearchInputChange }: Li
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isCompactHeight = useIsCompactHeight();
+  const actions = listContributions('libraryHeaderActions');
+  const textScale = Math.min(fontScale, MAX_HEADER_FONT_SCALE);
+  const freeWidth = width - WIDTHS.padding - WIDTHS.title * textScale - WIDTHS.action * (actions.length + 1);
   const searchField = hasBooks && (
     <SearchField
       isOnHeader
@@ -32,16 +35,16 @@ export function LibraryHeader({ hasBooks, searchInput, onSearchInputChange }: Li
   return (
     <HeaderCard
       title={t('common.appName')}
-      logo={<BrandMark size={32} />}
+      logo={freeWidth >= WIDTHS.logo && <BrandMark size={32} />}
       actions={
         <>
           {isCompactHeight && <View className="flex-[2]">{searchField}</View>}
-          {listContributions('libraryHeaderActions').map((Action, index) => (
+          {actions.map((Action, index) => (
             <Action key={index} />
           ))}
           {hasBooks && (
             <HeaderAction
-              showsLabel={width / fontScale >= MIN_LABELED_WIDTH}
+              showsLabel={freeWidth >= WIDTHS.logo + WIDTHS.importLabel * fontScale}
               icon="add"
               label={t('import.action')}
               onPress={pickAndImportFiles}
