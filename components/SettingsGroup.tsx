@@ -103,7 +103,7 @@ export function SettingsSwitchRow({ value, onChange, disabled, ...textProps }: S
 
 function RowValue({ value }: { value: string }) {
   return (
-    <Text variant="item-title" color="secondary" className="max-w-[55%] text-right">
+    <Text variant="item-title" color="secondary" className="max-w-[55%] shrink-0 text-right">
       {value}
     </Text>
   );

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { actionGradient } from '@/constants/tokens';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { TabDefinition } from '@/services/features';
 
 import { GradientFill } from './GradientFill';
@@ -34,6 +35,7 @@ interface TabBarProps {
 export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps) {
   const { t } = useTranslation();
   const { bottom, left, right } = useSafeAreaInsets();
+  const layoutClass = useIsCompactHeight() ? 'flex-row justify-center gap-2 py-1.5' : 'gap-1 py-2';
   return (
     <View
       role="tablist"
@@ -48,7 +50,7 @@ export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps) {
             role="tab"
             aria-selected={isActive}
             onPress={() => onSelect(name)}
-            className="flex-1 items-center gap-1 py-2"
+            className={`flex-1 items-center ${layoutClass}`}
           >
             <View className="h-8 w-[60px] items-center justify-center">
               {isActive && <ActiveIndicator />}

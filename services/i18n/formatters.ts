@@ -1,3 +1,5 @@
+import { getItemAt } from '@/utils/arrays';
+
 import { i18n } from '.';
 import { getLanguageName } from './languageNames';
 
@@ -25,6 +27,12 @@ function createFormatters(language: string) {
     return t(`common.units.${unit}`, { value: numberFormat.format(value < 100 ? value : Math.round(value)) });
   }
 
+  /** The names come from the locale files, because not every Intl implementation has Igbo dates. */
+  function getDateParts(date: Date) {
+    const month = getItemAt(t('common.date.months').split(','), date.getMonth());
+    return { day: date.getDate(), month, year: date.getFullYear() };
+  }
+
   /** Rounds down to whole minutes: `0 min`, `45 min`, `2 h`, `2 h 5 min`. */
   function formatDuration(totalSeconds: number): string {
     const hours = Math.floor(totalSeconds / 3600);
@@ -42,9 +50,10 @@ function createFormatters(language: string) {
     formatNumber: (value: number) => numberFormat.format(value),
     /** Rounds down, so that 100% means complete. */
     formatPercent: (fraction: number) => percentFormat.format(Math.floor(fraction * 100 + 1e-9) / 100),
-    formatDate: createDateFormatter(language, { year: 'numeric', month: 'short', day: 'numeric' }),
-    formatMonthDay: createDateFormatter(language, { month: 'short', day: 'numeric' }),
-    formatWeekday: createDateFormatter(language, { weekday: 'short' }),
+    formatDate: (date: Date | number) => t('common.date.full', getDateParts(new Date(date))),
+    formatMonthDay: (date: Date | number) => t('common.date.monthDay', getDateParts(new Date(date))),
+    formatWeekday: (date: Date | number) =>
+      getItemAt(t('common.date.weekdays').split(','), new Date(date).getDay()),
     formatTime: createDateFormatter(language, { hour: 'numeric', minute: '2-digit' }),
   };
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useCoverGrid } from '@/hooks/useCoverGrid';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { listContributions } from '@/services/features';
 import type { Book } from '@/services/library/books';
 
@@ -23,6 +24,8 @@ interface BookListProps {
 export function BookList({ books, visibleBooks, query }: BookListProps) {
   const viewMode = useLibraryView((state) => state.viewMode);
   const { columnCount, coverWidth, listPadding } = useCoverGrid();
+  // In a short window the tiles would push every cover off the screen.
+  const isCompactHeight = useIsCompactHeight();
   const listRef = useRef<FlashListRef<Book>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop(), [query]);
@@ -46,7 +49,7 @@ export function BookList({ books, visibleBooks, query }: BookListProps) {
       contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: 8 }}
       ListHeaderComponent={
         <View className="pb-1 pt-1.5">
-          {!isSearching && <LibraryTiles books={books} />}
+          {!isSearching && !isCompactHeight && <LibraryTiles books={books} />}
           {!isSearching && <FilterChips books={books} />}
           {visibleBooks.length > 0 && <ListToolbar bookCount={visibleBooks.length} />}
         </View>

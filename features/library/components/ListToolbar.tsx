@@ -17,28 +17,30 @@ export function ListToolbar({ bookCount }: { bookCount: number }) {
   const isGrid = viewMode === 'grid';
   const fieldLabel = t(`library.sort.fields.${sortOrder.field}`);
   return (
-    <View className="flex-row flex-wrap items-center gap-1 pl-1.5">
+    <View className="flex-row flex-wrap items-center pl-1.5">
       <Text testID="book-count" variant="sheet-title" className="grow">
         {t('library.bookCount', { count: bookCount })}
       </Text>
-      <Chip
-        icon={sortOrder.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
-        label={fieldLabel}
-        accessibilityLabel={t('library.sort.open', { field: fieldLabel })}
-        onPress={() => setIsSortSheetOpen(true)}
-      />
-      <IconButton
-        icon={isGrid ? 'list-outline' : 'grid-outline'}
-        color="secondary"
-        label={t(isGrid ? 'library.showList' : 'library.showGrid')}
-        onPress={() => updateLibraryView({ viewMode: isGrid ? 'list' : 'grid' })}
-      />
-      <IconButton
-        icon={isSelecting ? 'checkmark-circle' : 'checkmark-circle-outline'}
-        color={isSelecting ? 'primary' : 'secondary'}
-        label={t(isSelecting ? 'library.selection.end' : 'library.selection.start')}
-        onPress={() => (isSelecting ? endSelection() : selectBooks([]))}
-      />
+      <View className="ml-auto flex-row flex-wrap items-center justify-end shrink">
+        <Chip
+          icon={sortOrder.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
+          label={fieldLabel}
+          accessibilityLabel={t('library.sort.open', { field: fieldLabel })}
+          onPress={() => setIsSortSheetOpen(true)}
+        />
+        <IconButton
+          icon={isGrid ? 'list-outline' : 'grid-outline'}
+          color="secondary"
+          label={t(isGrid ? 'library.showList' : 'library.showGrid')}
+          onPress={() => updateLibraryView({ viewMode: isGrid ? 'list' : 'grid' })}
+        />
+        <IconButton
+          icon={isSelecting ? 'checkmark-circle' : 'checkmark-circle-outline'}
+          color={isSelecting ? 'primary' : 'secondary'}
+          label={t(isSelecting ? 'library.selection.end' : 'library.selection.start')}
+          onPress={() => (isSelecting ? endSelection() : selectBooks([]))}
+        />
+      </View>
       {isSortSheetOpen && <SortSheet onClose={() => setIsSortSheetOpen(false)} />}
     </View>
   );

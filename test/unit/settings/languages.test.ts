@@ -24,6 +24,9 @@ test.each([
 test.each([
   ['formatBytes', 1_540_000, 'fr', '1,5 Mo'],
   ['formatBytes', 999_999, 'en', '1 MB'],
+  ['formatDate', new Date(2026, 7, 3), 'ig', '3 Ọgọ 2026'],
+  ['formatDate', new Date(2026, 11, 31), 'zh', '2026年12月31日'],
+  ['formatWeekday', new Date(2026, 7, 1), 'fr', 'sam.'],
   ['formatDuration', 7500, 'zh', '2 小时 5 分钟'],
   ['formatLanguage', 'de', 'es', 'Alemán'],
   ['formatLanguage', 'en_GB', 'en', 'English (United Kingdom)'],
