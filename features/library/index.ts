@@ -2,6 +2,7 @@ import type { FeatureDescriptor } from '@/services/features';
 import { finishPendingDeletions } from '@/services/library/deleteBooks';
 
 import { LibraryScreen } from './screens/LibraryScreen';
+import { warmLibraryCaches } from './services/warmCaches';
 
 export const libraryFeature: FeatureDescriptor = {
   tabs: [
@@ -13,5 +14,5 @@ export const libraryFeature: FeatureDescriptor = {
       Screen: LibraryScreen,
     },
   ],
-  startupTasks: [finishPendingDeletions],
+  startupTasks: [finishPendingDeletions, warmLibraryCaches],
 };

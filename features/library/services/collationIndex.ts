@@ -24,7 +24,7 @@ export class CollationIndex {
   private addTexts(texts: string[]): void {
     // In this approximate order, most insertions are an append that costs one comparison.
     const entries = texts
-      .map((text) => ({ text, key: foldText(text) }))
+      .map((text) => ({ text, key: foldText(text).replace(/\d+/g, (digits) => digits.padStart(6, '0')) }))
       .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key));
     for (const { text } of entries) this.sortedTexts.splice(this.findInsertionIndex(text), 0, text);
     this.sortedTexts.forEach((text, rank) => this.ranksByText.set(text, rank));

@@ -20,7 +20,7 @@ export function getDefaultSortOrder(field: SortField): SortOrder {
   return { field, direction: field === 'title' || field === 'author' ? 'ascending' : 'descending' };
 }
 
-function getTextRanks(books: readonly Book[], field: 'title' | 'author', language: string): number[] {
+export function getTextRanks(books: readonly Book[], field: 'title' | 'author', language: string): number[] {
   const indexKey = `${language}:${field}`;
   const collationIndex = collationIndexes.get(indexKey) ?? new CollationIndex(language);
   collationIndexes.set(indexKey, collationIndex);
