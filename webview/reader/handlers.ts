@@ -6,6 +6,7 @@ import { listenForInput } from './input/gestures';
 import { InputController } from './input/inputController';
 import { createMarkHandlers } from './marks/markHandlers';
 import type { OpenBookParams, readerMethods } from './protocol';
+import { openReflowSource } from './reflow/reflowSource';
 import { RenditionController } from './renditionController';
 import type { ReaderHost, SectionSource } from './types';
 
@@ -17,7 +18,8 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
 
   async function openSource(params: OpenBookParams): Promise<SectionSource> {
     if (params.format === 'epub') return openEpubSource(params, framePool, host);
-    return (await import('./pdf/pdfSource')).openPdfSource(params, host);
+    const openPageSource = async () => (await import('./pdf/pdfSource')).openPdfSource(params, host);
+    return params.reflow ? openReflowSource(params, framePool, host, openPageSource) : openPageSource();
   }
 
   return {

@@ -34,6 +34,8 @@ const openBookParamsSchema = z.object({
   bookId: z.uuid(),
   format: z.enum(['epub', 'pdf']),
   file: storedFileSchema,
+  /** Shows the text layer of a PDF instead of its pages. */
+  reflow: z.object({ language: z.string().nullable() }).optional(),
   position: textPositionSchema,
   settings: displaySettingsSchema,
 });
@@ -47,7 +49,12 @@ const locationReportSchema = z.object({
 });
 
 const linkTargetSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('anchor'), anchorKey: z.string() }),
+  z.object({
+    type: z.literal('anchor'),
+    anchorKey: z.string(),
+    label: z.string(),
+    isNoteReference: z.boolean(),
+  }),
   z.object({ type: z.literal('external'), url: z.string() }),
   z.object({ type: z.literal('position'), position: textPositionSchema }),
   /** `path` is relative to the storage root. */
@@ -120,7 +127,7 @@ export const readerHostMethods = {
   reportZoom: { params: z.int().min(ZOOM_LIMITS.minimum).max(ZOOM_LIMITS.maximum), result: z.void() },
   /** A touch has paused auto-scroll. */
   reportAutoScrollPause: { params: z.void(), result: z.void() },
-  /** Rewrites a section file that was evicted. */
+  /** Rewrites an EPUB section file that was evicted, or writes the missing text of a PDF page. */
   restoreSection: {
     params: z.object({ bookId: z.uuid(), sectionIndex: z.int().nonnegative() }),
     result: z.void(),

@@ -7,6 +7,7 @@ import { showErrorToast } from '@/services/toasts';
 
 import { ChoiceRow, ScreenRows, TypographyRows } from './PrefsRows';
 import { ThemeSwatches } from './ThemeSwatches';
+import { VolumeKeysRow } from './VolumeKeysRow';
 
 function changeDefaults(changes: Partial<ReadingPrefs>): void {
   saveDefaultPrefs(changes).catch(showErrorToast);
@@ -31,6 +32,7 @@ export function ReadingSettingsGroup() {
       <ChoiceRow name="layout" value={prefs.layout} onChange={changeDefaults} />
       <TypographyRows prefs={prefs} onChange={changeDefaults} />
       <ScreenRows prefs={prefs} onChange={changeDefaults} />
+      <VolumeKeysRow />
     </SettingsGroup>
   );
 }

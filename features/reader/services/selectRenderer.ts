@@ -1,6 +1,10 @@
 export interface RendererConditions {
   format: 'epub' | 'pdf';
   hasTextLayer: boolean;
+  direction: 'ltr' | 'rtl';
+  layout: 'paged' | 'vertical';
+  isRecolored: boolean;
+  isReflowed: boolean;
   /** False when the device has no native PDF view, or when that view failed to load the file. */
   isNativeViewUsable: boolean;
   hasWebPainted: boolean;
@@ -13,13 +17,15 @@ export interface RendererChoice {
   needsWeb: boolean;
 }
 
-/** The native view shows a PDF first. pdf.js replaces it, once painted, if the PDF has text to select. */
-export function selectRenderer({
-  format,
-  hasTextLayer,
-  isNativeViewUsable,
-  hasWebPainted,
-}: RendererConditions): RendererChoice {
-  if (format === 'epub' || !isNativeViewUsable) return { renderer: 'web', needsWeb: true };
-  return { renderer: hasTextLayer && hasWebPainted ? 'web' : 'native', needsWeb: hasTextLayer };
+/**
+ * The native view shows a PDF first. pdf.js replaces it, once painted, for what the native view cannot do:
+ * select text, recolor, page from right to left, or report and set the scroll offset, which the vertical
+ * layout and its auto-scroll need.
+ */
+export function selectRenderer(conditions: RendererConditions): RendererChoice {
+  const { format, hasTextLayer, direction, layout, isRecolored, isReflowed } = conditions;
+  if (format === 'epub' || isReflowed || !conditions.isNativeViewUsable)
+    return { renderer: 'web', needsWeb: true };
+  const needsWeb = hasTextLayer || isRecolored || direction === 'rtl' || layout === 'vertical';
+  return { renderer: needsWeb && conditions.hasWebPainted ? 'web' : 'native', needsWeb };
 }

@@ -1,4 +1,5 @@
 import { ANCHOR_KEY_ATTRIBUTE, EXTERNAL_URL_ATTRIBUTE } from '@/books/epub/preparedContent';
+import type { LinkDescription } from '@/books/text/footnotes';
 
 import type { LinkTarget } from '../protocol';
 
@@ -14,12 +15,18 @@ export function findClosest(event: Event, selector: string): Element | null {
   return (event.target as Partial<Element>).closest?.(selector) ?? null;
 }
 
+function describeLink(link: Element): LinkDescription {
+  const semantics = `${link.getAttribute('epub:type')} ${link.getAttribute('role')}`;
+  const isSuperscript = (link.closest('sup') ?? link.querySelector('sup')) !== null;
+  return { label: link.textContent, isNoteReference: isSuperscript || /\bnoteref\b/.test(semantics) };
+}
+
 export function findLinkTarget(event: Event): LinkTarget | null {
   const link = findClosest(event, 'a[href], area[href]');
   if (!link) return null;
   const anchorKey = link.getAttribute(ANCHOR_KEY_ATTRIBUTE);
   const url = link.getAttribute(EXTERNAL_URL_ATTRIBUTE);
-  if (anchorKey) return { type: 'anchor', anchorKey };
+  if (anchorKey) return { type: 'anchor', anchorKey, ...describeLink(link) };
   return url ? { type: 'external', url } : (targetsByElement.get(link) ?? null);
 }
 
