@@ -2,6 +2,7 @@ import { annotationsFeature } from '@/features/annotations';
 import { discoverFeature } from '@/features/discover';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
+import { listenFeature } from '@/features/listen';
 import { readerFeature } from '@/features/reader';
 import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
@@ -15,5 +16,6 @@ export const features: readonly FeatureDescriptor[] = [
   readerFeature,
   annotationsFeature,
   searchFeature,
+  listenFeature,
   importFeature,
 ];

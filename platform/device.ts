@@ -1,6 +1,7 @@
 import type { Device } from '@/services/device';
 
 import { archives } from './archives';
+import { audio } from './audio';
 import { backButton } from './backButton';
 import { brightness } from './brightness';
 import { downloader } from './downloader';
@@ -17,6 +18,7 @@ import { network } from './network';
 import { random } from './random';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
+import { speech } from './speech';
 import { sqlite } from './sqlite';
 import { createVolumeKeys } from './volumeKeys';
 import { wakeLock } from './wakeLock';
@@ -26,6 +28,7 @@ export function createPhoneDevice(): Device {
   return {
     analytics: null,
     archives,
+    audio,
     backButton,
     brightness,
     downloader,
@@ -42,6 +45,7 @@ export function createPhoneDevice(): Device {
     random,
     screenReader,
     sharing,
+    speech,
     sqlite,
     volumeKeys: createVolumeKeys(),
     wakeLock,

@@ -5,6 +5,7 @@ import JSZip from 'jszip';
 
 import { buildDisplayNames } from './buildDisplayNames';
 import { buildIcons } from './buildIcons';
+import { buildPhonemizer } from './buildPhonemizer';
 import { buildFontFiles } from './runtime/fonts';
 import { buildGuideFiles } from './runtime/guide';
 import { buildLicenseFiles } from './runtime/licenses';
@@ -36,4 +37,9 @@ async function buildRuntimeArchive(): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/runtime.json`, JSON.stringify({ hash }));
 }
 
-void Promise.all([buildRuntimeArchive(), buildIcons(OUTPUT_DIRECTORY), buildDisplayNames(OUTPUT_DIRECTORY)]);
+void Promise.all([
+  buildRuntimeArchive(),
+  buildIcons(OUTPUT_DIRECTORY),
+  buildPhonemizer(OUTPUT_DIRECTORY),
+  buildDisplayNames(OUTPUT_DIRECTORY),
+]);

@@ -10,6 +10,7 @@ export type TabParamList = {
 export type StackParamList = {
   Reader: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Voices: undefined;
 };
 
 export const navigation = createNavigationContainerRef<StackParamList>();

@@ -2,11 +2,15 @@ import * as z from 'zod';
 import { create } from 'zustand';
 
 import { UI_LANGUAGES } from '@/constants/languages';
+import { SPEECH_SPEED_RANGE } from '@/constants/speech';
 import { getDatabase } from '@/services/database';
 
 /** Each field falls back to its default when the stored value is missing or invalid. */
 export const appSettingsSchema = z.object({
   analyticsEnabled: z.boolean().catch(true),
+  /** By language code, or by `bookId:languageCode` for a voice of another language. */
+  preferredVoiceIds: z.record(z.string(), z.string()).catch({}),
+  speechSpeed: z.number().min(SPEECH_SPEED_RANGE.minimum).max(SPEECH_SPEED_RANGE.maximum).catch(1),
   /** Null follows the device language. */
   uiLanguage: z.enum(UI_LANGUAGES).nullable().catch(null),
   /** Null follows the device color scheme. */

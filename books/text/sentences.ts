@@ -41,12 +41,12 @@ function isSentenceEnd(text: string, index: number, boundary: string): boolean {
 }
 
 /** Returns the end offset of each clause of `text` except the last. */
-export function findClauseEnds(text: string): number[] {
+function findClauseEnds(text: string): number[] {
   return Array.from(text.matchAll(CLAUSE_BOUNDARY_PATTERN), (match) => match.index + match[0].length);
 }
 
 /** Returns where to divide `text`: after a late clause, else after a word, else between code points. */
-function findSplitOffset(text: string): number {
+export function findSplitOffset(text: string): number {
   const clauseEnd = findClauseEnds(text).pop() ?? 0;
   if (clauseEnd > text.length / 3) return clauseEnd;
   const wordEnd = text.lastIndexOf(' ') + 1;

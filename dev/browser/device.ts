@@ -1,5 +1,6 @@
 import { createMemoryAnalytics } from '@/dev/shared/memoryAnalytics';
 import { fetchDownloader } from '@/dev/shared/fetchDownloader';
+import { audio } from '@/platform/audio';
 import { haptics } from '@/platform/haptics';
 import { imagePicker } from '@/platform/imagePicker';
 import { lifecycle } from '@/platform/lifecycle';
@@ -16,12 +17,14 @@ import { incomingFiles } from './incomingFiles';
 import { inference } from './inference';
 import { brightness, screenReader, volumeKeys } from './readerHardware';
 import { sharing } from './sharing';
+import { createBrowserSpeech } from './speech';
 import { createStorageAdapters } from './storage';
 
 export function createBrowserDevice(): Device {
   return {
     ...createStorageAdapters(),
     analytics: createMemoryAnalytics(),
+    audio,
     backButton: createBackButton(),
     brightness,
     downloader: fetchDownloader,
@@ -38,6 +41,7 @@ export function createBrowserDevice(): Device {
     screenReader,
     volumeKeys,
     sharing,
+    speech: createBrowserSpeech(),
     wakeLock,
     WebView: IframeWebView,
   };

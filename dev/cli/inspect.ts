@@ -9,13 +9,14 @@ globalThis.console = new Console(process.stderr);
 async function printReports(): Promise<void> {
   const { positionals: files, values } = parseArgs({
     allowPositionals: true,
-    options: { epub: { type: 'string' } },
+    options: { epub: { type: 'string' }, speech: { type: 'boolean' } },
   });
   if (files.length === 0) {
-    console.error('Usage: npm run -s inspect -- [--epub DIR] FILE...');
+    console.error('Usage: npm run -s inspect -- [--epub DIR] [--speech] FILE...');
     process.exitCode = 2;
   }
-  for (const file of files) process.stdout.write(`${JSON.stringify(await inspectFile(file, values.epub))}\n`);
+  const options = { epubDirectory: values.epub, includesSpeech: values.speech };
+  for (const file of files) process.stdout.write(`${JSON.stringify(await inspectFile(file, options))}\n`);
 }
 
 void printReports();

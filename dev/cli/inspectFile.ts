@@ -5,10 +5,12 @@ import { pathToFileURL } from 'node:url';
 
 import { createInstance } from 'i18next';
 
+import { START_POSITION } from '@/books/text/positions';
 import { OBJECT_CHARACTER } from '@/books/text/types';
 import { installNodeAdapters } from '@/dev/node/nodeDevice';
 import { classifyImportError, formatImportFailure } from '@/features/import/services/importFailure';
 import { importFile } from '@/features/import/services/importFile';
+import { iterateUtterances } from '@/features/listen/services/utteranceSource';
 import englishStrings from '@/locales/en.json';
 import { iterateSections } from '@/services/content/bookText';
 import { waitForPreparation } from '@/services/content/preparationQueue';
@@ -31,6 +33,19 @@ export interface InspectionReport {
   hasTextLayer: boolean | null;
   toc: { label: string; depth: number }[];
   text: string;
+  /** The sentences as the player hands them to a voice. */
+  utterances?: string[];
+}
+
+interface InspectionOptions {
+  epubDirectory?: string;
+  includesSpeech?: boolean;
+}
+
+async function listUtterances(book: Book): Promise<string[]> {
+  const utterances: string[] = [];
+  for await (const { text } of iterateUtterances(book, START_POSITION)) utterances.push(text);
+  return utterances;
 }
 
 /** The output name keeps the source extension, so that one title in several formats does not collide. */
@@ -43,7 +58,7 @@ async function exportConvertedBook(book: Book, sourceName: string, outputDirecto
   );
 }
 
-async function importAndDescribe(file: string, epubDirectory?: string): Promise<InspectionReport> {
+async function importAndDescribe(file: string, { epubDirectory, includesSpeech }: InspectionOptions): Promise<InspectionReport> {
   const pickedFile = { uri: pathToFileURL(file).href, name: path.basename(file), size: null };
   const { book: importedBook } = await importFile({ file: pickedFile, source: 'import' });
   await waitForPreparation();
@@ -64,6 +79,7 @@ async function importAndDescribe(file: string, epubDirectory?: string): Promise<
     hasTextLayer: book.hasTextLayer,
     toc: (await loadManifest(book)).toc.map(({ label, depth }) => ({ label, depth })),
     text: sectionTexts.join('\n'),
+    ...(includesSpeech && { utterances: await listUtterances(book) }),
   };
 }
 
@@ -87,14 +103,14 @@ async function describeFailure(file: string, error: unknown): Promise<Inspection
 }
 
 /** Imports `file` into a temporary library with the app's own code and reports the result. */
-export async function inspectFile(file: string, epubDirectory?: string): Promise<InspectionReport> {
+export async function inspectFile(file: string, options: InspectionOptions = {}): Promise<InspectionReport> {
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'leafkeep-'));
   installNodeAdapters(rootDirectory);
   await openLibrary();
   try {
-    return await importAndDescribe(file, epubDirectory);
+    return await importAndDescribe(file, options);
   } catch (error) {
-    return describeFailure(file, error);
+    return { ...(await describeFailure(file, error)), ...(options.includesSpeech && { utterances: [] }) };
   } finally {
     await closeLibraryDatabase();
     await rm(rootDirectory, { recursive: true });

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Analytics } from './analytics';
 import type { Archives } from './archives';
+import type { AudioOutput, SystemSpeech } from './audio';
 import type { FileStore } from './files';
 import type { ImagePicker } from './imagePicker';
 import type { IncomingFiles } from './incomingFiles';
@@ -18,6 +19,7 @@ export interface Device {
   /** Null when no vendor is configured, so that nothing is recorded or sent. */
   analytics: Analytics | null;
   archives: Archives;
+  audio: AudioOutput;
   backButton: BackButton;
   brightness: Brightness;
   downloader: Downloader;
@@ -35,6 +37,7 @@ export interface Device {
   random: Random;
   screenReader: ScreenReader;
   sharing: Sharing;
+  speech: SystemSpeech;
   sqlite: Sqlite;
   /** Null on iOS, which forbids another use of the volume keys. */
   volumeKeys: VolumeKeys | null;

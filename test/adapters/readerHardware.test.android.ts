@@ -4,7 +4,7 @@ import { useVolumeKeyPaging } from '@/features/reader/hooks/useVolumeKeyPaging';
 import { brightness } from '@/platform/brightness';
 import { createVolumeKeys } from '@/platform/volumeKeys';
 import { installAdapters } from '@/services/device';
-import { useAudioState } from '@/services/reading/audioState';
+import { useReadAloud } from '@/services/reading/readAloud';
 import { setActiveSurface } from '@/services/reading/surface';
 import { useSettings } from '@/services/settings';
 
@@ -29,7 +29,7 @@ describe('volume key paging', () => {
     installAdapters({ volumeKeys: createVolumeKeys() });
     setActiveSurface({ turnPage });
     useSettings.setState({ volumeKeysPaging: true });
-    useAudioState.setState({ isPlaying: false });
+    useReadAloud.setState({ isPlaying: false });
   });
 
   test.each([
@@ -44,7 +44,7 @@ describe('volume key paging', () => {
   });
 
   test.each([
-    ['read-aloud starts', () => useAudioState.setState({ isPlaying: true })],
+    ['read-aloud starts', () => useReadAloud.setState({ isPlaying: true })],
     ['the setting is disabled', () => useSettings.setState({ volumeKeysPaging: false })],
     ['the reader closes', (hook) => hook.unmount()],
   ])('releases the keys when %s', (_, applyChange) => {

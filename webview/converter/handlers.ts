@@ -5,6 +5,7 @@ import type { ConverterEnvironment } from './environment';
 import { createEpubHandlers } from './epubHandlers';
 import { createPdfHandlers } from './pdfHandlers';
 import type { converterMethods } from './protocol';
+import { createVoiceHandlers } from './voiceHandlers';
 
 export function createConverterHandlers(
   environment: ConverterEnvironment,
@@ -13,5 +14,6 @@ export function createConverterHandlers(
     ...createConversionHandlers(environment),
     ...createEpubHandlers(environment),
     ...createPdfHandlers(environment),
+    ...createVoiceHandlers(environment),
   };
 }

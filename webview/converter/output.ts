@@ -1,3 +1,5 @@
+import { fromUint8Array } from 'js-base64';
+
 import { MAX_MESSAGE_LENGTH } from '@/utils/rpc';
 
 import type { ConverterHost } from './environment';
@@ -36,4 +38,15 @@ export function writeJsonFile(host: ConverterHost, path: string, value: unknown)
 
 export function writeBase64File(host: ConverterHost, path: string, base64: string): Promise<void> {
   return writeChunks(host, path, base64, 'base64');
+}
+
+/** Encodes one chunk at a time, so that a large file is never one string. */
+export async function writeBinaryFile(host: ConverterHost, path: string, bytes: Uint8Array): Promise<void> {
+  const writeId = nextWriteId++;
+  for (let start = 0; start < Math.max(bytes.length, 1); start += CHUNK_LENGTH) {
+    const end = start + CHUNK_LENGTH;
+    const content = fromUint8Array(bytes.subarray(start, end));
+    const isLast = end >= bytes.length;
+    await host.writeFileChunk({ path, writeId, encoding: 'base64', content, isFirst: start === 0, isLast });
+  }
 }

@@ -8,6 +8,8 @@ import { fileRangeMethods, storagePathSchema, storedFileSchema } from '@/webview
 
 export const COVER_FILE_NAME = 'cover.jpg';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
+export const VOICE_MODEL_FILE_NAME = 'model.onnx';
+export const VOICE_CONFIG_FILE_NAME = 'config.json';
 
 const bookId = z.uuid();
 const index = z.int().nonnegative();
@@ -50,6 +52,10 @@ export const converterMethods = {
     }),
   },
   checkEpubLimits: { params: z.object({ bookId }), result: z.void() },
+  extractVoiceArchive: {
+    params: z.object({ archivePath: storagePathSchema, outputDirectory: storagePathSchema }),
+    result: z.void(),
+  },
   inspectEpub: { params: z.object({ bookId, coverDirectory: storagePathSchema }), result: inspectionSchema },
   prepareEpub: {
     params: z.object({ bookId }),

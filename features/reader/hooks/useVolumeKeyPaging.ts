@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
 import { getAdapter } from '@/services/device';
-import { useAudioState } from '@/services/reading/audioState';
+import { useReadAloud } from '@/services/reading/readAloud';
 import { turnPage } from '@/services/reading/surface';
 import { useSettings } from '@/services/settings';
 
 /** `isPageInteractive` is false while the book loads and while a sheet covers it. */
 export function useVolumeKeyPaging(isPageInteractive: boolean): void {
   const isEnabled = useSettings((settings) => settings.volumeKeysPaging);
-  const isAudioPlaying = useAudioState((state) => state.isPlaying);
+  const isAudioPlaying = useReadAloud((state) => state.isPlaying);
   const capturesKeys = isEnabled && isPageInteractive && !isAudioPlaying;
   useEffect(() => {
     if (!capturesKeys) return;

@@ -1,0 +1,49 @@
+import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
+
+import type { AudioOutput } from '@/services/device/audio';
+
+/** A track is one sentence, so its duration and a scrubber would be misleading. */
+const LOCK_SCREEN_OPTIONS = { showNextTrack: true, showPreviousTrack: true, isLiveStream: true };
+
+export const audio: AudioOutput = {
+  async createPlaylist(onStatus) {
+    await setAudioModeAsync({
+      shouldPlayInBackground: true,
+      playsInSilentMode: true,
+      // Lock-screen controls require exclusive audio focus, which this mode keeps between tracks.
+      interruptionMode: 'doNotMixPersistent',
+    });
+    const playlist = createAudioPlaylist();
+    const subscription = playlist.addListener('playlistStatusUpdate', (status) =>
+      onStatus({
+        trackIndex: status.currentIndex,
+        elapsedSeconds: status.currentTime,
+        isPlaying: status.playing,
+        // Android also reports a finish when the playlist is cleared.
+        hasFinished: status.didJustFinish && status.trackCount > 0,
+      }),
+    );
+    let isOnLockScreen = false;
+    return {
+      addTrack: (uri) => playlist.add({ uri }),
+      clearTracks: () => playlist.clear(),
+      skipToTrack: (trackIndex) => playlist.skipTo(trackIndex),
+      setPlaying: (isPlaying) => (isPlaying ? playlist.play() : playlist.pause()),
+      setRate(rate) {
+        playlist.playbackRate = rate;
+      },
+      showOnLockScreen(metadata) {
+        if (isOnLockScreen) playlist.updateLockScreenMetadata(metadata);
+        else playlist.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+        isOnLockScreen = true;
+      },
+      releasePlaylist() {
+        subscription.remove();
+        // `destroy` neither stops nor frees the native player.
+        playlist.clear();
+        playlist.destroy();
+        playlist.release();
+      },
+    };
+  },
+};
