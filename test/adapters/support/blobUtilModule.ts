@@ -8,6 +8,11 @@ export const blobUtilModule = {
   // The library logs a warning at import when these two are missing.
   fetchBlob: jest.fn(),
   fetchBlobForm: jest.fn(),
+  cancelRequest: jest.fn(),
+  enableProgressReport: jest.fn(),
+  async writeFile(filePath, encoding, data, _transformFile, append) {
+    fs.writeFileSync(filePath, encoding === 'uri' ? fs.readFileSync(data) : data, { flag: append ? 'a' : 'w' });
+  },
   excludeFromBackupKey: jest.fn(async () => undefined),
   stat: (filePath, callback) => callback(null, { size: fs.statSync(filePath).size }),
   async slice(sourcePath, destinationPath, startOffset, endOffset) {

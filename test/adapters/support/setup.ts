@@ -3,6 +3,7 @@ import { blobUtilModule } from './blobUtilModule';
 import { contentMetadataModule } from './contentMetadataModule';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule, imagePickerModule } from './imageModules';
+import * as mediaModules from './mediaModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
 import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
@@ -20,6 +21,7 @@ installExpoModules({
   ContentMetadata: contentMetadataModule,
   ExpoAsset: systemModules.assetModule,
   ExpoBrightness: brightnessModule,
+  ExpoAudio: mediaModules.audioModule,
   ExpoCrypto: systemModules.cryptoModule,
   ExpoDocumentPicker: systemModules.documentPickerModule,
   ExpoHaptics: systemModules.hapticsModule,
@@ -28,12 +30,15 @@ installExpoModules({
   ExpoKeepAwake: systemModules.keepAwakeModule,
   ExpoLocalization: systemModules.localizationModule,
   ExpoSharing: systemModules.sharingModule,
+  ExpoNetwork: mediaModules.networkModule,
+  ExpoSpeech: mediaModules.speechModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
   VolumeKeys: volumeKeysModule,
 });
 
 installTurboModules({
+  Onnxruntime: mediaModules.onnxRuntimeModule,
   ReactNativeBlobUtil: blobUtilModule,
   RNCWebViewModule: systemModules.webViewModule,
   RNZipArchive: zipArchiveModule,
