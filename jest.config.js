@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'expo',
+  'onnxruntime-react-native',
   'p-limit',
   'react-error-boundary',
   'react-native',

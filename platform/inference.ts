@@ -5,8 +5,8 @@ import { getAbsolutePath } from './storagePaths';
 
 export const inference: Inference = {
   async createSession(model, { threadCount }) {
-    // Importing the package loads its native library, which would delay startup.
-    const runtime = await import('onnxruntime-react-native');
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading the native library would delay startup.
+    const runtime: typeof import('onnxruntime-react-native') = require('onnxruntime-react-native');
     // Given a path, the runtime reads the model and its external data without copying them into JavaScript.
     const source = typeof model === 'string' ? getAbsolutePath(model) : model;
     return createOnnxSession(runtime, source, { intraOpNumThreads: threadCount });

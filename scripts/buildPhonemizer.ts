@@ -28,7 +28,7 @@ async function buildScript(outputPath: string): Promise<void> {
     outfile: outputPath,
     bundle: true,
     minify: true,
-    format: 'esm',
+    format: 'cjs',
     define: {
       'import.meta.url': '"file:///"',
       location: 'undefined',

@@ -1,5 +1,7 @@
 import { CodedError } from '@/utils/codedError';
 
+import { createEspeakModule } from './espeak';
+
 /** The only interface to eSpeak NG, which is licensed under GPL-3.0. */
 export interface Phonemizer {
   /** Returns IPA with the clause punctuation of `text`. `espeakVoice` is a name such as `en-us`. */
@@ -26,9 +28,7 @@ const ANNOTATION_PATTERN = /_|\([a-z-]+\)/g;
 export async function createPhonemizer(
   readDataFile: (name: string) => Promise<Uint8Array>,
 ): Promise<Phonemizer> {
-  const { default: createEspeakModule } = await import('@/assets/generated/espeak');
-  // An empty package creates every data file empty. Only the required ones are then filled.
-  const espeak = await createEspeakModule({ getPreloadedPackage: () => new ArrayBuffer(0) });
+  const espeak = await createEspeakModule();
   const decoder = new TextDecoder();
   const loadedFileNames = new Set<string>();
 

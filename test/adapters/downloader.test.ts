@@ -18,10 +18,14 @@ function fetchFile(signal = new AbortController().signal) {
 }
 
 test('downloader stores the body and returns lower-case header names', async () => {
-  blobUtilModule.fetchBlob.mockImplementationOnce(({ path }, _taskId, _method, _url, _headers, _body, callback) => {
-    fs.writeFileSync(path, 'body');
-    setImmediate(() => callback(null, 'path', path, { status: 206, headers: { 'Content-Range': 'bytes 0-3/9' } }));
-  });
+  blobUtilModule.fetchBlob.mockImplementationOnce(
+    ({ path }, _taskId, _method, _url, _headers, _body, callback) => {
+      fs.writeFileSync(path, 'body');
+      setImmediate(() =>
+        callback(null, 'path', path, { status: 206, headers: { 'Content-Range': 'bytes 0-3/9' } }),
+      );
+    },
+  );
   expect(await fetchFile()).toEqual({ status: 206, headers: { 'content-range': 'bytes 0-3/9' } });
   expect(await files.readText('downloads/item/file')).toBe('body');
 });

@@ -47,7 +47,10 @@ test('speech lists offline voices with the enhanced ones first', async () => {
 
 test('speech passes the language and rate in the form of the platform', () => {
   speech.speakText({ text: 'Bonjour', voice: FRENCH_VOICE, speed: 2.5 });
-  const expected = Platform.select({ android: { language: 'fr', rate: 2.5 }, ios: { language: 'fr-FR', rate: 1.5 } });
+  const expected = Platform.select({
+    android: { language: 'fr', rate: 2.5 },
+    ios: { language: 'fr-FR', rate: 1.5 },
+  });
   expect(speechModule.speak.mock.lastCall[2]).toMatchObject({ voice: 'fr-voice', ...expected });
 });
 

@@ -11,7 +11,9 @@ export const blobUtilModule = {
   cancelRequest: jest.fn(),
   enableProgressReport: jest.fn(),
   async writeFile(filePath, encoding, data, _transformFile, append) {
-    fs.writeFileSync(filePath, encoding === 'uri' ? fs.readFileSync(data) : data, { flag: append ? 'a' : 'w' });
+    fs.writeFileSync(filePath, encoding === 'uri' ? fs.readFileSync(data) : data, {
+      flag: append ? 'a' : 'w',
+    });
   },
   excludeFromBackupKey: jest.fn(async () => undefined),
   stat: (filePath, callback) => callback(null, { size: fs.statSync(filePath).size }),
