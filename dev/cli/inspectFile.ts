@@ -58,7 +58,10 @@ async function exportConvertedBook(book: Book, sourceName: string, outputDirecto
   );
 }
 
-async function importAndDescribe(file: string, { epubDirectory, includesSpeech }: InspectionOptions): Promise<InspectionReport> {
+async function importAndDescribe(
+  file: string,
+  { epubDirectory, includesSpeech }: InspectionOptions,
+): Promise<InspectionReport> {
   const pickedFile = { uri: pathToFileURL(file).href, name: path.basename(file), size: null };
   const { book: importedBook } = await importFile({ file: pickedFile, source: 'import' });
   await waitForPreparation();
