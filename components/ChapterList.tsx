@@ -9,6 +9,8 @@ interface ChapterListProps<Item> {
   groups: readonly ChapterGroup<Item>[];
   getItemKey(item: Item): string;
   renderItem(item: Item): ReactElement;
+  /** The item that is scrolled into view on mount. */
+  initialItem?: Item | null;
   /** Scrolls with the rows. */
   header?: ReactElement;
   emptyState?: ReactElement;
@@ -19,6 +21,7 @@ export function ChapterList<Item extends object>({
   groups,
   getItemKey,
   renderItem,
+  initialItem,
   header,
   emptyState,
 }: ChapterListProps<Item>) {
@@ -26,6 +29,7 @@ export function ChapterList<Item extends object>({
   return (
     <FlashList
       data={rows}
+      initialScrollIndex={initialItem ? Math.max(rows.indexOf(initialItem) - 1, 0) : undefined}
       getItemType={(row) => typeof row}
       keyExtractor={(row, index) => (typeof row === 'string' ? `heading-${index}` : getItemKey(row))}
       keyboardShouldPersistTaps="handled"

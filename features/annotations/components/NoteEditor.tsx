@@ -26,8 +26,8 @@ function NoteSheet({ annotation }: { annotation: Annotation }) {
   }
 
   async function dismissEditor(): Promise<void> {
-    await saveDraft(annotation, text);
     closeNoteEditor();
+    await saveDraft(annotation, text);
     if (text !== savedText) showToast({ message: t('annotations.draftKept') });
   }
 

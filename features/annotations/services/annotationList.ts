@@ -1,5 +1,6 @@
 import { groupByChapter, type ChapterGroup } from '@/books/chapterGroups';
-import { getPageIndex, type BookManifest } from '@/books/manifest';
+import type { BookManifest } from '@/books/manifest';
+import { getPageLabel } from '@/books/pageLabels';
 import { createSearchPattern, findMatches } from '@/books/search/matching';
 import { comparePositions } from '@/books/text/positions';
 import { i18n } from '@/services/i18n';
@@ -52,7 +53,7 @@ export function formatEntryCaption(manifest: BookManifest, { annotation, range }
         ? 'annotations.types.bookmark'
         : `annotations.colors.${annotation.colour}`,
     ),
-    range && i18n.t('annotations.page', { pageNumber: getPageIndex(manifest, range.start) + 1 }),
+    range && i18n.t('annotations.page', { pageLabel: getPageLabel(manifest, range.start) }),
     getFormatters().formatDate(annotation.createdAt),
   ]
     .filter((part) => part !== null)

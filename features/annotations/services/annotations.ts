@@ -73,14 +73,19 @@ export async function createAnnotation(
   return annotation;
 }
 
-export function updateAnnotation({ id, bookId }: Annotation, changes: AnnotationChanges): Promise<void> {
+/** Changes `annotation` in the store only. */
+export function updateEntry({ id, bookId }: Annotation, changes: AnnotationChanges): void {
+  updateEntries(bookId, (entries) =>
+    entries.map((entry) =>
+      entry.annotation.id === id ? { ...entry, annotation: { ...entry.annotation, ...changes } } : entry,
+    ),
+  );
+}
+
+export function updateAnnotation(annotation: Annotation, changes: AnnotationChanges): Promise<void> {
   return enqueueTask(async () => {
-    await updateAnnotationRow(id, changes);
-    updateEntries(bookId, (entries) =>
-      entries.map((entry) =>
-        entry.annotation.id === id ? { ...entry, annotation: { ...entry.annotation, ...changes } } : entry,
-      ),
-    );
+    await updateAnnotationRow(annotation.id, changes);
+    updateEntry(annotation, changes);
   });
 }
 

@@ -4,8 +4,8 @@ import { createLocator } from '@/services/content/locations';
 import type { SelectedPassage } from '@/services/reading/selection';
 
 import { openNoteEditor, useAnnotationStore, type AnnotationEntry } from '../store';
-import type { Annotation, AnnotationColor } from './annotationRows';
-import { createAnnotation, updateAnnotation } from './annotations';
+import { updateAnnotationRow, type Annotation, type AnnotationColor } from './annotationRows';
+import { createAnnotation, updateAnnotation, updateEntry } from './annotations';
 
 /** Returns the highlight or note that covers exactly `range`. */
 export function findHighlight(entries: readonly AnnotationEntry[], { start, end }: TextRange) {
@@ -39,8 +39,11 @@ export async function editPassageNote(passage: SelectedPassage): Promise<void> {
   openNoteEditor((entry?.annotation ?? (await createHighlight(passage, 'yellow'))).id);
 }
 
+/** Updates the store first, so that the draft can be reopened even if the write fails. */
 export function saveDraft(annotation: Annotation, text: string): Promise<void> {
-  return updateAnnotation(annotation, { draftText: text === (annotation.noteText ?? '') ? null : text });
+  const changes = { draftText: text === (annotation.noteText ?? '') ? null : text };
+  updateEntry(annotation, changes);
+  return updateAnnotationRow(annotation.id, changes);
 }
 
 /** A blank `text` converts a note back to a highlight. */

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Text as NativeText, View } from 'react-native';
 
 import { groupByChapter } from '@/books/chapterGroups';
-import { getPageIndex, type BookManifest } from '@/books/manifest';
+import type { BookManifest } from '@/books/manifest';
+import { getPageLabel } from '@/books/pageLabels';
 import { createExcerpt } from '@/books/search/excerpt';
 import { Button } from '@/components/Button';
 import { ChapterList } from '@/components/ChapterList';
@@ -41,7 +42,7 @@ function MatchRow({ match, manifest }: { match: SearchMatch; manifest: BookManif
         {excerpt.after}
       </Text>
       <Text variant="label" color="tertiary">
-        {getPageIndex(manifest, start) + 1}
+        {getPageLabel(manifest, start)}
       </Text>
     </Touchable>
   );
@@ -70,7 +71,7 @@ function MatchSummary({ matchCount, isSearching }: { matchCount: number; isSearc
 
 export function SearchResults({ book, manifest }: { book: Book; manifest: BookManifest }) {
   const { t } = useTranslation();
-  const { query, status, matches } = useSearchStore();
+  const { query, status, matches, activeMatch } = useSearchStore();
   if (status === 'idle')
     return (
       <EmptyState
@@ -100,12 +101,15 @@ export function SearchResults({ book, manifest }: { book: Book; manifest: BookMa
   return (
     <>
       <MatchSummary matchCount={matches.length} isSearching={status === 'searching'} />
-      <ChapterList
-        key={query}
-        groups={groupByChapter(manifest.toc, matches, (match) => match.range.start)}
-        getItemKey={(match) => String(match.index)}
-        renderItem={(match) => <MatchRow match={match} manifest={manifest} />}
-      />
+      {matches.length > 0 && (
+        <ChapterList
+          key={query}
+          initialItem={activeMatch}
+          groups={groupByChapter(manifest.toc, matches, (match) => match.range.start)}
+          getItemKey={(match) => String(match.index)}
+          renderItem={(match) => <MatchRow match={match} manifest={manifest} />}
+        />
+      )}
     </>
   );
 }

@@ -45,7 +45,7 @@ test('runSearch discards the matches of a superseded query', async () => {
 
 test('runSearch publishes partial results when a time slice ends', async () => {
   const book = await importBook(
-    createEpub({ chapters: [1, 2, 3, 4].map((number) => createChapterBody(number, 250)) }),
+    createEpub({ chapters: Array.from({ length: 10 }, (_, index) => createChapterBody(index, 250)) }),
   );
   let elapsedMs = 0;
   vi.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 1000));
@@ -55,7 +55,7 @@ test('runSearch publishes partial results when a time slice ends', async () => {
   await runSearch(book, 'chapter');
   unsubscribe();
 
-  expect([...matchCounts]).toEqual([0, 2, 4]);
+  expect([...matchCounts]).toEqual([0, 8, 10]);
 });
 
 test('runSearch stops at MAX_MATCH_COUNT', async () => {

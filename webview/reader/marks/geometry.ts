@@ -1,7 +1,19 @@
+import type { TextRange } from '@/books/text/types';
+
 import type { Bounds } from '../protocol';
+import { createDomRange } from '../text/domText';
+import { listRenderedSections, type RenderedSection } from '../text/renderedSections';
+
+/** Returns the sections of `ownerDocument` in reading order, without hidden neighbors. */
+export function listDisplayedSections(ownerDocument: Document): RenderedSection[] {
+  return listRenderedSections()
+    .filter((section) => section.document === ownerDocument)
+    .filter((section) => getComputedStyle(section.markContainer).visibility === 'visible')
+    .sort((first, second) => first.sectionIndex - second.sectionIndex);
+}
 
 /** Returns the boxes of the text in `range`. `Range.getClientRects` also includes each enclosed element. */
-export function listTextRects(ownerDocument: Document, range: Range): DOMRect[] {
+function listTextRects(ownerDocument: Document, range: Range): DOMRect[] {
   const rects: DOMRect[] = [];
   const nodeRange = ownerDocument.createRange();
   const walker = ownerDocument.createTreeWalker(range.commonAncestorContainer, NodeFilter.SHOW_TEXT);
@@ -15,6 +27,18 @@ export function listTextRects(ownerDocument: Document, range: Range): DOMRect[] 
     if (node === range.endContainer) break;
   }
   return rects.filter(({ width, height }) => width > 0 && height > 0);
+}
+
+/** Returns the client rectangles of the part of `range` that is in `section`. */
+export function listRangeRects(section: RenderedSection, { start, end }: TextRange): DOMRect[] {
+  const { sectionIndex, runs } = section;
+  if (sectionIndex < start.sectionIndex || sectionIndex > end.sectionIndex) return [];
+  const domRange = createDomRange(
+    runs,
+    sectionIndex === start.sectionIndex ? start.offset : 0,
+    sectionIndex === end.sectionIndex ? end.offset : Infinity,
+  );
+  return domRange ? listTextRects(section.document, domRange) : [];
 }
 
 /**

@@ -1,9 +1,11 @@
 import type { MarkBatch } from '../protocol';
 import type { ReaderHost } from '../types';
 import { MarkLayer } from './markLayer';
+import marksCss from './marks.css';
 import { SelectionTracker } from './selectionTracker';
 
 export function createMarkHandlers(host: ReaderHost) {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: marksCss }));
   const markLayer = new MarkLayer();
   const selectionTracker = new SelectionTracker(markLayer, (report) => void host.reportSelection(report));
   return {

@@ -1,24 +1,9 @@
-import type { TextRange } from '@/books/text/types';
-
 import type { Mark, MarkBatch } from '../protocol';
-import { createDomRange } from '../text/domText';
 import { listRenderedSections, subscribeToSections, type RenderedSection } from '../text/renderedSections';
-import { listTextRects } from './geometry';
+import { listDisplayedSections, listRangeRects } from './geometry';
 
 /** Covers the gap between two lines of one mark. */
 const HIT_SLOP_PX = 4;
-
-/** Returns the client rectangles of the part of `range` that is in `section`. */
-export function listRangeRects(section: RenderedSection, { start, end }: TextRange): DOMRect[] {
-  const { sectionIndex, runs } = section;
-  if (sectionIndex < start.sectionIndex || sectionIndex > end.sectionIndex) return [];
-  const domRange = createDomRange(
-    runs,
-    sectionIndex === start.sectionIndex ? start.offset : 0,
-    sectionIndex === end.sectionIndex ? end.offset : Infinity,
-  );
-  return domRange ? listTextRects(section.document, domRange) : [];
-}
 
 /** A custom tag name and `all: unset` keep the stylesheets of the book from applying. */
 function createBox(section: RenderedSection, tagName: string, style: Partial<CSSStyleDeclaration> = {}) {
@@ -70,11 +55,7 @@ export class MarkLayer {
 
   /** Returns the topmost pressable mark under `event`. */
   findPressedMark({ clientX, clientY, view }: PointerEvent): Mark | undefined {
-    const sections = listRenderedSections().filter(
-      (section) =>
-        section.document === view?.document &&
-        view.getComputedStyle(section.markContainer).visibility === 'visible',
-    );
+    const sections = view ? listDisplayedSections(view.document) : [];
     const containsPointer = ({ left, top, right, bottom }: DOMRect) =>
       Math.max(left - clientX, clientX - right, top - clientY, clientY - bottom) <= HIT_SLOP_PX;
     return [...this.marksByGroup.values()]

@@ -2,14 +2,8 @@ import type { PageRect } from '@/books/locators/locator';
 import { getTextOffset } from '@/books/text/textBuilder';
 import type { TextRange } from '@/books/text/types';
 
-import { listRenderedSections, type RenderedSection } from '../text/renderedSections';
-import { listRangeRects } from './markLayer';
-
-export function listDocumentSections(ownerDocument: Document): RenderedSection[] {
-  return listRenderedSections()
-    .filter((section) => section.document === ownerDocument)
-    .sort((first, second) => first.sectionIndex - second.sectionIndex);
-}
+import type { RenderedSection } from '../text/renderedSections';
+import { listDisplayedSections, listRangeRects } from './geometry';
 
 /** Returns the non-empty part of each run of `section` that is inside `domRange`. */
 function listSelectedRuns({ sectionIndex, runs }: RenderedSection, domRange: Range): TextRange[] {
@@ -28,7 +22,9 @@ export function readSelectedRange(ownerDocument: Document): TextRange | null {
   const selection = ownerDocument.getSelection();
   if (!selection || selection.isCollapsed) return null;
   const domRange = selection.getRangeAt(0);
-  const parts = listDocumentSections(ownerDocument).flatMap((section) => listSelectedRuns(section, domRange));
+  const parts = listDisplayedSections(ownerDocument).flatMap((section) =>
+    listSelectedRuns(section, domRange),
+  );
   const [firstPart, lastPart] = [parts.at(0), parts.at(-1)];
   return firstPart && lastPart ? { start: firstPart.start, end: lastPart.end } : null;
 }

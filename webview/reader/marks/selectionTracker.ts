@@ -3,9 +3,9 @@ import type { TextRange } from '@/books/text/types';
 import { addTapInterceptor } from '../input/tapInterceptors';
 import type { SelectionReport } from '../protocol';
 import { subscribeToSections } from '../text/renderedSections';
-import { getVisibleBounds } from './geometry';
-import { listRangeRects, type MarkLayer } from './markLayer';
-import { listDocumentSections, listPageRects, readSelectedRange } from './selectedRange';
+import { getVisibleBounds, listDisplayedSections, listRangeRects } from './geometry';
+import type { MarkLayer } from './markLayer';
+import { listPageRects, readSelectedRange } from './selectedRange';
 
 /** The page receives no pointer events for the system's selection handles, so reports are debounced. */
 const REPORT_DELAY_MS = 200;
@@ -51,7 +51,7 @@ export class SelectionTracker {
     if (this.observedDocuments.has(target)) return;
     this.observedDocuments.add(target);
     target.addEventListener('selectionchange', () => this.handleSelectionChange(target));
-    target.addEventListener('scroll', () => this.scheduleReport(), { capture: true, passive: true });
+    target.addEventListener('scroll', () => this.handleScroll(), { capture: true, passive: true });
     target.addEventListener('pointerdown', ({ pointerType, button }) => {
       this.isMouseDown = pointerType === 'mouse' && button === 0;
       // Each frame has a selection of its own, which a press elsewhere does not collapse.
@@ -73,6 +73,11 @@ export class SelectionTracker {
     } else if (target === this.activeDocument && !this.pressedRange) {
       this.resetState();
     }
+  }
+
+  private handleScroll(): void {
+    if (this.pressedRange) this.resetState();
+    else this.scheduleReport();
   }
 
   /** A tap dismisses a visible report, and otherwise reports the mark under it. */
@@ -101,7 +106,7 @@ export class SelectionTracker {
     if (!this.activeDocument) return null;
     const range = this.pressedRange ?? readSelectedRange(this.activeDocument);
     if (!range) return null;
-    const sections = listDocumentSections(this.activeDocument);
+    const sections = listDisplayedSections(this.activeDocument);
     const rects = sections.flatMap((section) => listRangeRects(section, range));
     const bounds = getVisibleBounds(this.activeDocument, rects);
     const pageRects = sections.flatMap((section) => listPageRects(section, range));

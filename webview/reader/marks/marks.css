@@ -1,0 +1,4 @@
+/* Marks multiply by default, which would make them invisible on the dark pixels of an inverted PDF page. */
+[data-recolor='invert'] {
+  --mark-blend-mode: screen;
+}
