@@ -1,6 +1,6 @@
 import { UNSPACED_CHARACTER } from '@/books/pdf/lineJoins';
 import type { OffsetRange } from '@/books/text/extractText';
-import type { SectionText } from '@/books/text/types';
+import { BLOCK_SEPARATOR, type SectionText } from '@/books/text/types';
 
 import { foldPlainText, foldSection, getSourceOffset, type FoldedSection } from './foldSection';
 
@@ -39,15 +39,43 @@ export function getFoldedSection(section: SectionText): FoldedSection {
   return folded;
 }
 
+/** Maps the exclusive `foldedEnd` to the section, including the diacritics of the last character. */
+function getSourceEnd(section: SectionText, foldedEnd: number): number {
+  let end = getSourceOffset(getFoldedSection(section), foldedEnd - 1) + 1;
+  while (COMBINING_MARK.test(section.text.charAt(end))) end++;
+  return end;
+}
+
 /** Returns at most `maxCount` matches of `pattern`, as offsets into `section.text`. */
 export function findMatches(section: SectionText, pattern: RegExp, maxCount = Infinity): OffsetRange[] {
   const folded = getFoldedSection(section);
   const matches: OffsetRange[] = [];
   for (const match of folded.text.matchAll(pattern)) {
     if (matches.length >= maxCount) break;
-    let end = getSourceOffset(folded, match.index + match[0].length - 1) + 1;
-    while (COMBINING_MARK.test(section.text.charAt(end))) end++;
+    const end = getSourceEnd(section, match.index + match[0].length);
     matches.push({ start: getSourceOffset(folded, match.index), end });
   }
   return matches;
+}
+
+/** Returns the match that starts at offset `start` of `page` and ends at offset `end` of `nextPage`. */
+export function findPageBreakMatch(
+  page: SectionText,
+  nextPage: SectionText,
+  pattern: RegExp,
+): OffsetRange | null {
+  const folded = getFoldedSection(page);
+  const tailOffset = Math.max(folded.text.length - MAX_QUERY_LENGTH, 0);
+  const tail = `${folded.text.slice(tailOffset)} `;
+  const head = getFoldedSection(nextPage).text.slice(0, MAX_QUERY_LENGTH);
+  // A skipped page number or running header leaves its block separator behind.
+  for (const match of (tail + head).replaceAll(BLOCK_SEPARATOR, ' ').matchAll(pattern)) {
+    const endInHead = match.index + match[0].length - tail.length;
+    if (match.index < tail.length && endInHead > 0)
+      return {
+        start: getSourceOffset(folded, tailOffset + match.index),
+        end: getSourceEnd(nextPage, endInHead),
+      };
+  }
+  return null;
 }

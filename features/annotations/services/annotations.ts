@@ -20,6 +20,9 @@ import {
   type AnnotationChanges,
 } from './annotationRows';
 
+/** The event loop runs after each batch, so that thousands of annotations do not block input. */
+const RESOLUTION_BATCH_SIZE = 50;
+
 /** Loads and writes run serially, so that a load cannot overwrite a later change in the store. */
 const enqueueTask = pLimit(1);
 
@@ -39,13 +42,24 @@ async function resolveAnnotation(book: Book, annotation: Annotation): Promise<An
   }
 }
 
+async function resolveAnnotations(
+  book: Book,
+  annotations: readonly Annotation[],
+): Promise<AnnotationEntry[]> {
+  const entries: AnnotationEntry[] = [];
+  for (const annotation of annotations) {
+    entries.push(await resolveAnnotation(book, annotation));
+    if (entries.length % RESOLUTION_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return entries;
+}
+
 export function loadAnnotations(book: Book): Promise<void> {
   return enqueueTask(async () => {
     if (useAnnotationStore.getState().bookId !== book.id)
       useAnnotationStore.setState({ bookId: book.id, entries: [], status: 'loading' });
     try {
-      const annotations = await listAnnotations(book.id);
-      const entries = await Promise.all(annotations.map((annotation) => resolveAnnotation(book, annotation)));
+      const entries = await resolveAnnotations(book, await listAnnotations(book.id));
       useAnnotationStore.setState({ entries, status: 'ready' });
     } catch (error) {
       logError(`loadAnnotations(${book.id})`, error);

@@ -23,7 +23,8 @@ const MATCH_STYLE = { fontWeight: '700', backgroundColor: `${highlightColors.yel
 
 function MatchRow({ match, manifest }: { match: SearchMatch; manifest: BookManifest }) {
   const { start, end } = match.range;
-  const excerpt = createExcerpt(match.section, { start: start.offset, end: end.offset });
+  const endOffset = end.sectionIndex === start.sectionIndex ? end.offset : match.section.text.length;
+  const excerpt = createExcerpt(match.section, { start: start.offset, end: endOffset });
 
   function openMatch(): void {
     hideBars();

@@ -1,4 +1,5 @@
-import { findMatches, getFoldedSection } from '@/books/search/matching';
+import { findMatches, findPageBreakMatch, getFoldedSection } from '@/books/search/matching';
+import type { OffsetRange } from '@/books/text/extractText';
 import type { SectionText, TextRange } from '@/books/text/types';
 import { loadManifest, loadTextChunk } from '@/services/content/preparedFiles';
 import type { Book } from '@/services/library/books';
@@ -12,7 +13,7 @@ export interface SearchMatch {
   /** The zero-based ordinal among the matches in the book. */
   readonly index: number;
   readonly range: TextRange;
-  /** The source of the excerpt, which is created only for a row on screen. */
+  /** The section in which the match starts. An excerpt is created only for a row on screen. */
   readonly section: SectionText;
 }
 
@@ -25,20 +26,36 @@ async function* loadSectionBatches(book: Book): AsyncGenerator<SectionText[]> {
   }
 }
 
-/** Yields batches of matches in reading order, and stops at `MAX_MATCH_COUNT`. */
+function createRange(
+  startSectionIndex: number,
+  endSectionIndex: number,
+  { start, end }: OffsetRange,
+): TextRange {
+  return {
+    start: { sectionIndex: startSectionIndex, offset: start },
+    end: { sectionIndex: endSectionIndex, offset: end },
+  };
+}
+
+/** Yields the cumulative matches in reading order after each batch, and stops at `MAX_MATCH_COUNT`. */
 export async function* searchBook(book: Book, pattern: RegExp): AsyncGenerator<SearchMatch[]> {
-  let matchCount = 0;
-  let sectionCount = 0;
+  const matches: SearchMatch[] = [];
+  const addMatch = (section: SectionText, range: TextRange) =>
+    matches.push({ index: matches.length, range, section });
+  let sectionIndex = 0;
+  let previousPage: SectionText | null = null;
   for await (const sections of loadSectionBatches(book)) {
-    yield sections.flatMap((section) => {
-      const sectionIndex = sectionCount++;
-      return findMatches(section, pattern, MAX_MATCH_COUNT - matchCount).map(({ start, end }) => ({
-        index: matchCount++,
-        range: { start: { sectionIndex, offset: start }, end: { sectionIndex, offset: end } },
-        section,
-      }));
-    });
-    if (matchCount >= MAX_MATCH_COUNT) return;
+    for (const section of sections) {
+      const breakOffsets = previousPage && findPageBreakMatch(previousPage, section, pattern);
+      if (previousPage && breakOffsets)
+        addMatch(previousPage, createRange(sectionIndex - 1, sectionIndex, breakOffsets));
+      for (const offsets of findMatches(section, pattern, MAX_MATCH_COUNT - matches.length))
+        addMatch(section, createRange(sectionIndex, sectionIndex, offsets));
+      if (book.format === 'pdf') previousPage = section;
+      sectionIndex++;
+    }
+    yield matches.slice(0, MAX_MATCH_COUNT);
+    if (matches.length >= MAX_MATCH_COUNT) return;
   }
 }
 

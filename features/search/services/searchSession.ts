@@ -14,13 +14,12 @@ const TIME_SLICE_MS = 100;
 let activeController: AbortController | undefined;
 
 async function collectMatches(book: Book, pattern: RegExp, signal: AbortSignal): Promise<void> {
-  const matches: SearchMatch[] = [];
+  let matches: SearchMatch[] = [];
   let sliceStartTime = performance.now();
-  for await (const chunkMatches of searchBook(book, pattern)) {
+  for await (matches of searchBook(book, pattern)) {
     if (signal.aborted) return;
-    matches.push(...chunkMatches);
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
-    useSearchStore.setState({ matches: [...matches] });
+    useSearchStore.setState({ matches });
     await new Promise((resolve) => setTimeout(resolve, 0));
     sliceStartTime = performance.now();
   }

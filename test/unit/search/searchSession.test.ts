@@ -35,6 +35,16 @@ test('runSearch finds a phrase across the line breaks of a PDF', async () => {
   expect(useSearchStore.getState().matches).toHaveLength(1);
 });
 
+test('runSearch finds a phrase across a page break of a PDF', async () => {
+  const book = await importBook(
+    createPdf({ pages: ['It is a truth univer-', 'sally acknowledged by all.'] }),
+  );
+
+  await runSearch(book, 'truth universally');
+
+  expect(await loadMatchedTexts(book)).toEqual(['truth univer-\nsally']);
+});
+
 test('runSearch discards the matches of a superseded query', async () => {
   const book = await importBook(createEpub());
 
