@@ -2,3 +2,13 @@
 [data-recolor='invert'] {
   --mark-blend-mode: screen;
 }
+
+.pdf-text {
+  isolation: isolate;
+}
+
+.selection-backdrop {
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+}
