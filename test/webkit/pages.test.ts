@@ -146,7 +146,7 @@ test('a PDF page is painted with its text', async () => {
   await openInWebKit('PDF');
 
   const colorCount = await webkit.runScript(() => {
-    const canvas = document.querySelector('.section-content canvas');
+    const canvas = document.querySelector('.pdf-page canvas');
     return new Set(canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data).size;
   });
 
