@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { DOCUMENT_TYPES } from './constants/documentTypes';
+import { ACTIVITY_ICON_NAMES } from './constants/appIcons';
 import { themeColors } from './constants/tokens';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -13,6 +14,16 @@ import pt from './locales/pt.json';
 import zh from './locales/zh.json';
 
 const getImagePath = (name: string) => `./assets/generated/${name}.png`;
+
+const ALTERNATE_ICONS = ACTIVITY_ICON_NAMES.map((name) => ({
+  name,
+  ios: getImagePath(`icon-${name}`),
+  android: {
+    foregroundImage: getImagePath(`adaptive-foreground-${name}`),
+    backgroundImage: getImagePath(`adaptive-background-${name}`),
+    monochromeImage: getImagePath(`adaptive-foreground-${name}`),
+  },
+}));
 
 const CAMERA_PERMISSION = en.permissions.camera;
 
@@ -114,6 +125,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Manifest mods run in reverse order, so this plugin sees the aliases that the next one adds.
+    './plugins/withLauncherAliases.ts',
+    ['expo-alternate-app-icons', ALTERNATE_ICONS],
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

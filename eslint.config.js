@@ -22,6 +22,7 @@ const ROOT_DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), 'bench', 'dev', 'modu
 const PROTOCOL_FILES = ['./shared/protocol.ts', './converter/protocol.ts', './reader/protocol.ts'];
 
 const NATIVE_MODULES = [
+  '@react-native-community/datetimepicker',
   '@react-native-documents/picker',
   'onnxruntime-react-native',
   ...'alternate-app-icons audio brightness camera crypto device document-picker file-system haptics image-picker keep-awake localization network notifications secure-store sharing speech sqlite'

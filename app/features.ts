@@ -1,5 +1,6 @@
 import { annotationsFeature } from '@/features/annotations';
 import { discoverFeature } from '@/features/discover';
+import { habitsFeature } from '@/features/habits';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
 import { listenFeature } from '@/features/listen';
@@ -12,6 +13,7 @@ export const features: readonly FeatureDescriptor[] = [
   // This order is the order of tabs, root layers and every other contribution.
   libraryFeature,
   discoverFeature,
+  habitsFeature,
   settingsFeature,
   readerFeature,
   annotationsFeature,

@@ -40,6 +40,10 @@ export function clearOverlays(): void {
   updateEntries(() => []);
 }
 
+export function hasOpenOverlay(): boolean {
+  return useOverlayStore.getState().entries.length > 0;
+}
+
 export function useHasOpenOverlay(): boolean {
   return useOverlayStore(({ entries }) => entries.some(({ isClosing }) => !isClosing));
 }

@@ -9,22 +9,32 @@ import { Touchable } from './Touchable';
 interface TileProps {
   gradient: keyof typeof tileGradients;
   accessibilityLabel: string;
-  onPress(): void;
+  /** Omit for a tile that only displays a value. */
+  onPress?(): void;
   className?: string;
   children: ReactNode;
 }
 
 export function Tile({ gradient, accessibilityLabel, onPress, className = '', children }: TileProps) {
-  return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      className={`overflow-hidden rounded-row ${className}`}
-    >
+  const containerProps = {
+    'aria-label': accessibilityLabel,
+    className: `overflow-hidden rounded-row ${className}`,
+  };
+  const content = (
+    <>
       <GradientFill colors={tileGradients[gradient]} />
       <View className="absolute -bottom-8 -right-6 h-24 w-24 rounded-full bg-white/10" />
       {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...containerProps} onPress={onPress}>
+      {content}
     </Touchable>
+  ) : (
+    <View {...containerProps} accessible role="group">
+      {content}
+    </View>
   );
 }
 

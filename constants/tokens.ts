@@ -87,6 +87,20 @@ export const tileGradients = {
   brown: ['#8A6540', '#785A3C'],
 } as const satisfies Record<string, Gradient>;
 
+export const appIconGradients = {
+  Default: headerGradients.light,
+  Resting: ['#64748B', '#1E1B4B'],
+  Reading: ['#16A34A', '#0E7490'],
+  Streak: ['#F59E0B', '#EA580C', '#BE123C'],
+} as const satisfies Record<string, Gradient>;
+
+/** The listening series of a chart. The reading series uses `primary`. */
+export const listeningColors: Record<ThemeName, string> = {
+  light: '#DB2777',
+  dark: '#F472B6',
+  amoled: '#F472B6',
+};
+
 export const formatBadgeColors = {
   light: { pdf: { text: '#B91C1C', fill: '#FEE2E2' }, epub: { text: '#6D28D9', fill: '#EDE9FE' } },
   dark: { pdf: { text: '#FCA5A5', fill: '#450A0A' }, epub: { text: '#C4B5FD', fill: '#2E1065' } },

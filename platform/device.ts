@@ -1,5 +1,6 @@
 import type { Device } from '@/services/device';
 
+import { createAppIcon } from './appIcon';
 import { archives } from './archives';
 import { audio } from './audio';
 import { backButton } from './backButton';
@@ -15,18 +16,21 @@ import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { NativePdfView } from './NativePdfView';
 import { network } from './network';
+import { notifications } from './notifications';
 import { random } from './random';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { speech } from './speech';
 import { sqlite } from './sqlite';
 import { createVolumeKeys } from './volumeKeys';
+import { TimePicker } from './TimePicker';
 import { wakeLock } from './wakeLock';
 import { WebView } from './WebView';
 
 export function createPhoneDevice(): Device {
   return {
     analytics: null,
+    appIcon: createAppIcon(),
     archives,
     audio,
     backButton,
@@ -42,12 +46,14 @@ export function createPhoneDevice(): Device {
     localization,
     NativePdfView,
     network,
+    notifications,
     random,
     screenReader,
     sharing,
     speech,
     sqlite,
     volumeKeys: createVolumeKeys(),
+    TimePicker,
     wakeLock,
     WebView,
   };

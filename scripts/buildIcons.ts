@@ -2,61 +2,45 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import { renderAsync } from '@resvg/resvg-js';
 
-import { BRAND_MARK_PATH, BRAND_MARK_SIZE } from '@/constants/brandMark';
-import { fixedColors, headerGradients, type Gradient } from '@/constants/tokens';
+import { ACTIVITY_ICON_NAMES, type AppIconName } from '@/constants/appIcons';
 
-interface IconSpec {
-  pixelSize: number;
-  /** The height of the mark as a fraction of the icon. */
-  markScale: number;
-  /** The background, which is transparent when omitted. */
-  gradient?: Gradient;
-  cornerRadiusPercent?: number;
-}
+import { createIconSvg, FAVICON_SPEC, type IconSpec } from './iconSvg';
 
 /** Android launchers may crop everything outside a circle of 61% of an adaptive icon. */
 const ADAPTIVE_MARK_SCALE = 0.46;
 
-const ICON_SPECS: Record<string, IconSpec> = {
-  icon: { pixelSize: 1024, markScale: 0.7, gradient: headerGradients.light },
-  'adaptive-foreground': { pixelSize: 432, markScale: ADAPTIVE_MARK_SCALE },
-  'adaptive-background': { pixelSize: 432, markScale: 0, gradient: headerGradients.light },
-  'notification-icon': { pixelSize: 96, markScale: 0.92 },
-  splash: { pixelSize: 512, markScale: 0.7, gradient: headerGradients.light, cornerRadiusPercent: 23 },
-  favicon: { pixelSize: 96, markScale: 0.8, gradient: headerGradients.light, cornerRadiusPercent: 23 },
+/** Rendered for the default icon and for each activity icon. */
+const LAUNCHER_SPECS: Record<string, IconSpec> = {
+  icon: { pixelSize: 1024, markScale: 0.7, hasBackground: true },
+  'adaptive-foreground': { pixelSize: 432, markScale: ADAPTIVE_MARK_SCALE, hasBackground: false },
+  'adaptive-background': { pixelSize: 432, markScale: 0, hasBackground: true },
 };
 
-function createBackgroundMarkup(gradient: Gradient, cornerRadiusPercent = 0): string {
-  const stops = gradient.map(
-    (color, index) => `<stop offset="${index / (gradient.length - 1)}" stop-color="${color}"/>`,
-  );
-  return `<linearGradient id="background" x2="1" y2="1">${stops.join('')}</linearGradient>
-    <rect width="100%" height="100%" rx="${cornerRadiusPercent}%" fill="url(#background)"/>`;
-}
+const DEFAULT_SPECS: Record<string, IconSpec> = {
+  ...LAUNCHER_SPECS,
+  'notification-icon': { pixelSize: 96, markScale: 0.92, hasBackground: false },
+  splash: { pixelSize: 512, markScale: 0.7, hasBackground: true, cornerRadiusPercent: 23 },
+  favicon: FAVICON_SPEC,
+};
 
-async function renderIcon({
-  pixelSize,
-  markScale,
-  gradient,
-  cornerRadiusPercent,
-}: IconSpec): Promise<Buffer> {
-  const margin = (BRAND_MARK_SIZE * (1 - markScale)) / 2;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${BRAND_MARK_SIZE} ${BRAND_MARK_SIZE}">
-    ${gradient ? createBackgroundMarkup(gradient, cornerRadiusPercent) : ''}
-    <path d="${BRAND_MARK_PATH}" fill="${fixedColors.white}" transform="translate(${margin} ${margin}) scale(${markScale})"/>
-  </svg>`;
-  const image = await renderAsync(svg, {
-    fitTo: { mode: 'width', value: pixelSize },
+async function writeIcon(filePath: string, iconName: AppIconName, spec: IconSpec): Promise<void> {
+  const image = await renderAsync(createIconSvg(iconName, spec), {
+    fitTo: { mode: 'width', value: spec.pixelSize },
     font: { loadSystemFonts: false },
   });
-  return image.asPng();
+  await writeFile(filePath, image.asPng());
 }
 
 export async function buildIcons(outputDirectory: string): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
-  await Promise.all(
-    Object.entries(ICON_SPECS).map(async ([name, spec]) =>
-      writeFile(`${outputDirectory}/${name}.png`, await renderIcon(spec)),
+  await Promise.all([
+    ...Object.entries(DEFAULT_SPECS).map(([specName, spec]) =>
+      writeIcon(`${outputDirectory}/${specName}.png`, 'Default', spec),
     ),
-  );
+    ...ACTIVITY_ICON_NAMES.flatMap((iconName) =>
+      Object.entries(LAUNCHER_SPECS).map(([specName, spec]) =>
+        writeIcon(`${outputDirectory}/${specName}-${iconName}.png`, iconName, spec),
+      ),
+    ),
+  ]);
 }

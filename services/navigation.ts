@@ -3,6 +3,7 @@ import { createNavigationContainerRef, type NavigatorScreenParams } from '@react
 export type TabParamList = {
   Library: undefined;
   Discover: undefined;
+  Stats: undefined;
   Settings: undefined;
 };
 

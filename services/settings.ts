@@ -5,12 +5,23 @@ import { UI_LANGUAGES } from '@/constants/languages';
 import { SPEECH_SPEED_RANGE } from '@/constants/speech';
 import { getDatabase } from '@/services/database';
 
+export const DAILY_MINUTES_RANGE = { minimum: 5, maximum: 600, step: 5 };
+
+const timeOfDaySchema = z.iso.time({ precision: -1 });
+
 /** Each field falls back to its default when the stored value is missing or invalid. */
 export const appSettingsSchema = z.object({
   analyticsEnabled: z.boolean().catch(true),
   /** By language code, or by `bookId:languageCode` for a voice of another language. */
   preferredVoiceIds: z.record(z.string(), z.string()).catch({}),
   speechSpeed: z.number().min(SPEECH_SPEED_RANGE.minimum).max(SPEECH_SPEED_RANGE.maximum).catch(1),
+  activityIcon: z.boolean().catch(false),
+  dailyMinutes: z.int().min(DAILY_MINUTES_RANGE.minimum).max(DAILY_MINUTES_RANGE.maximum).catch(15),
+  /** HH:mm. Null turns the daily reminder off. */
+  reminderTime: timeOfDaySchema.nullable().catch(null),
+  /** The value that `reminderTime` gets when the reminder is turned on. */
+  lastReminderTime: timeOfDaySchema.catch('19:00'),
+  streakAlerts: z.boolean().catch(false),
   /** Null follows the device language. */
   uiLanguage: z.enum(UI_LANGUAGES).nullable().catch(null),
   /** Null follows the device color scheme. */

@@ -10,6 +10,7 @@ import { random } from '@/platform/random';
 import { wakeLock } from '@/platform/wakeLock';
 import type { Device } from '@/services/device';
 
+import { appIcon } from './appIcon';
 import { createBackButton } from './backButton';
 import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
@@ -18,13 +19,16 @@ import { inference } from './inference';
 import { brightness, screenReader, volumeKeys } from './readerHardware';
 import { sharing } from './sharing';
 import { createBrowserSpeech } from './speech';
+import { createNotifications } from './notifications';
 import { createStorageAdapters } from './storage';
+import { TimePicker } from './TimePicker';
 
 export function createBrowserDevice(): Device {
   return {
     ...createStorageAdapters(),
     analytics: createMemoryAnalytics(),
     audio,
+    appIcon,
     backButton: createBackButton(),
     brightness,
     downloader: fetchDownloader,
@@ -37,11 +41,13 @@ export function createBrowserDevice(): Device {
     localization,
     NativePdfView: null,
     network,
+    notifications: createNotifications(),
     random,
     screenReader,
     volumeKeys,
     sharing,
     speech: createBrowserSpeech(),
+    TimePicker,
     wakeLock,
     WebView: IframeWebView,
   };

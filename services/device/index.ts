@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Analytics } from './analytics';
+import type { AppIcon } from './appIcon';
 import type { Archives } from './archives';
 import type { AudioOutput, SystemSpeech } from './audio';
 import type { FileStore } from './files';
@@ -10,14 +11,17 @@ import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
 import type { Sharing } from './sharing';
+import type { Notifications } from './notifications';
 import type { Sqlite } from './sqlite';
 import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
+import type { TimePickerProps } from './timePicker';
 import type { NativePdfViewProps, WebViewProps } from './views';
 
 /** Every capability that touches hardware or the outside world. An entry point supplies all of them. */
 export interface Device {
   /** Null when no vendor is configured, so that nothing is recorded or sent. */
   analytics: Analytics | null;
+  appIcon: AppIcon;
   archives: Archives;
   audio: AudioOutput;
   backButton: BackButton;
@@ -34,6 +38,7 @@ export interface Device {
   /** Null on a device without a native PDF renderer, where pdf.js renders every PDF. */
   NativePdfView: ComponentType<NativePdfViewProps> | null;
   network: Network;
+  notifications: Notifications;
   random: Random;
   screenReader: ScreenReader;
   sharing: Sharing;
@@ -41,6 +46,7 @@ export interface Device {
   sqlite: Sqlite;
   /** Null on iOS, which forbids another use of the volume keys. */
   volumeKeys: VolumeKeys | null;
+  TimePicker: ComponentType<TimePickerProps>;
   wakeLock: WakeLock;
   WebView: ComponentType<WebViewProps>;
 }

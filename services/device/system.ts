@@ -34,6 +34,8 @@ export interface WakeLock {
 export interface Localization {
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** Returns the current zone as an IANA name or a UTC offset such as `+05:30`. `Date` can lag behind it. */
+  getTimeZone(): string;
 }
 
 export interface Random {

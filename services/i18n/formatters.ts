@@ -5,7 +5,7 @@ import { getLanguageName } from './languageNames';
 
 const BYTE_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'] as const;
 
-function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+export function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
   let dateFormat: Intl.DateTimeFormat | undefined;
   return (date: Date | number) => (dateFormat ??= new Intl.DateTimeFormat(language, options)).format(date);
 }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
+import { trackActiveWork } from '@/services/activeWork';
 import { trackEvent } from '@/services/analytics';
 import { getAdapter } from '@/services/device';
 import { waitForForeground } from '@/services/scheduler';
@@ -96,7 +97,7 @@ async function runJob(job: PendingImport, signal: AbortSignal): Promise<ImportJo
 
 export function retryJob(job: PendingImport): void {
   setJobState(job, { status: 'queued' });
-  void enqueueTask(runJob, job, abortController.signal);
+  void trackActiveWork(enqueueTask(runJob, job, abortController.signal));
 }
 
 export function resolveDuplicate(job: PendingImport, action: DuplicateAction): void {

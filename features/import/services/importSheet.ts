@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { hasBookExtension } from '@/books/detectFormat';
+import { trackActiveWork } from '@/services/activeWork';
 import { getAdapter } from '@/services/device';
 import type { PickedFile } from '@/services/device/system';
 import { i18n } from '@/services/i18n';
@@ -34,7 +35,7 @@ export async function importFiles(files: readonly PickedFile[]): Promise<ImportJ
 async function pickAndImport(pickFiles: () => Promise<PickedFile[]>): Promise<void> {
   // The converter page loads while the user is choosing.
   converterConnection.requestPage();
-  await pickFiles().then(importFiles).catch(showErrorToast);
+  await trackActiveWork(pickFiles()).then(importFiles).catch(showErrorToast);
 }
 
 export function pickAndImportFiles(): Promise<void> {

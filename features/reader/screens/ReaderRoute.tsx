@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
+import { useIsReaderFocused } from '@/services/reading/readerFocus';
 import { endSession } from '@/services/reading/session';
 
 import { updateReaderState } from '../store';
@@ -11,6 +12,10 @@ export function ReaderRoute() {
   useLayoutEffect(() => {
     updateReaderState({ isFocused });
     return () => updateReaderState({ isFocused: false });
+  }, [isFocused]);
+  useLayoutEffect(() => {
+    useIsReaderFocused.setState(isFocused);
+    return () => useIsReaderFocused.setState(false);
   }, [isFocused]);
   useLayoutEffect(() => endSession, []);
   return null;

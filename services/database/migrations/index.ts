@@ -2,6 +2,7 @@ import { annotationsMigration } from './annotations';
 import { booksMigration } from './books';
 import { libraryMigration } from './library';
 import { pendingImportsMigration } from './pendingImports';
+import { habitsMigration } from './habits';
 import { readingPrefsMigration } from './readingPrefs';
 
 /** Migration N is at index N - 1. Append only: a released migration never changes. */
@@ -12,4 +13,5 @@ export const migrations: readonly string[] = [
   readingPrefsMigration,
   annotationsMigration,
   pendingImportsMigration,
+  habitsMigration,
 ];

@@ -4,6 +4,7 @@ import { contentMetadataModule } from './contentMetadataModule';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import * as mediaModules from './mediaModules';
+import * as habitModules from './habitModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
 import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
@@ -19,6 +20,8 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 
 installExpoModules({
   ContentMetadata: contentMetadataModule,
+  ...habitModules.notificationModules,
+  ExpoAlternateAppIcons: habitModules.appIconModule,
   ExpoAsset: systemModules.assetModule,
   ExpoBrightness: brightnessModule,
   ExpoAudio: mediaModules.audioModule,
@@ -39,6 +42,7 @@ installExpoModules({
 
 installTurboModules({
   Onnxruntime: mediaModules.onnxRuntimeModule,
+  ...habitModules.pickerModules,
   ReactNativeBlobUtil: blobUtilModule,
   RNCWebViewModule: systemModules.webViewModule,
   RNZipArchive: zipArchiveModule,

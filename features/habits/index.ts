@@ -1,0 +1,41 @@
+import { getAdapter } from '@/services/device';
+import type { FeatureDescriptor } from '@/services/features';
+
+import { BookTimeSection } from './components/BookTimeSection';
+import { DateWatcher } from './components/DateWatcher';
+import { StreakTile, TodayGoalTile } from './components/LibraryTiles';
+import { RemindersGroup } from './components/RemindersGroup';
+import { StatsScreen } from './screens/StatsScreen';
+import { synchronizeActivityIcon } from './services/activityIcon';
+import { isAppBusy } from './services/busyState';
+import { continueReading } from './services/continueReading';
+import { watchDailyGoal } from './services/goal';
+import { synchronizeReminders } from './services/reminders';
+import { trackReading } from './services/tracking';
+import { loadReadingHistory } from './store';
+
+export { loadReadingHistory };
+
+export const habitsFeature: FeatureDescriptor = {
+  tabs: [
+    {
+      name: 'Stats',
+      labelKey: 'habits.tab',
+      icon: 'stats-chart-outline',
+      activeIcon: 'stats-chart',
+      Screen: StatsScreen,
+    },
+  ],
+  rootLayers: [DateWatcher],
+  libraryTiles: [StreakTile, TodayGoalTile],
+  bookDetailsSections: [BookTimeSection],
+  settingsGroups: [{ order: 50, Group: RemindersGroup }],
+  startupTasks: [
+    loadReadingHistory,
+    trackReading,
+    watchDailyGoal,
+    synchronizeReminders,
+    () => synchronizeActivityIcon(isAppBusy),
+    () => void getAdapter('notifications').addPressListener(continueReading),
+  ],
+};
