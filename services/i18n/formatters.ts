@@ -5,7 +5,7 @@ import { getLanguageName } from './languageNames';
 
 const BYTE_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'] as const;
 
-export function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
   let dateFormat: Intl.DateTimeFormat | undefined;
   return (date: Date | number) => (dateFormat ??= new Intl.DateTimeFormat(language, options)).format(date);
 }
@@ -14,6 +14,11 @@ function createFormatters(language: string) {
   const t = i18n.getFixedT(language);
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const formatUtcTime = createDateFormatter(language, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
 
   /** Uses powers of 1000, as the storage settings of iOS and Android do. */
   function formatBytes(byteCount: number): string {
@@ -54,6 +59,8 @@ function createFormatters(language: string) {
     formatMonthDay: (date: Date | number) => t('common.date.monthDay', getDateParts(new Date(date))),
     formatWeekday: (date: Date | number) =>
       getItemAt(t('common.date.weekdays').split(','), new Date(date).getDay()),
+    /** `time` is a wall-clock time in the format HH:mm. */
+    formatTimeOfDay: (time: string) => formatUtcTime(new Date(`2000-01-01T${time}:00Z`)),
     formatTime: createDateFormatter(language, { hour: 'numeric', minute: '2-digit' }),
   };
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useBookStore } from '@/services/library/books';
+import { getReadingStatus } from '@/services/library/readingStatus';
 import { openBook } from '@/services/reading/openBook';
 
 import { StatsCard } from './StatsCard';
@@ -16,7 +17,7 @@ export function FinishedBooksCard() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const finishedBooks = useBookStore(({ books }) => books)
-    .filter((book) => book.progress === 1)
+    .filter((book) => getReadingStatus(book) === 'finished')
     .sort((first, second) => (second.locationUpdatedAt ?? 0) - (first.locationUpdatedAt ?? 0));
   return (
     <StatsCard

@@ -12,7 +12,6 @@ import { getAdapter } from '@/services/device';
 import { saveSetting, useSettings } from '@/services/settings';
 import { showErrorToast } from '@/services/toasts';
 
-import { useDayFormatters } from '../hooks/useDayFormatters';
 import { STREAK_ALERT_TIME } from '../services/notificationSchedule';
 import { setDailyReminder, setStreakAlerts, useNotificationPermission } from '../services/reminders';
 import { ActivityIconPreview } from './ActivityIconPreview';
@@ -22,7 +21,7 @@ function ReminderTimeRow({ time }: { time: string }) {
   const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
   const label = t('habits.reminders.time');
-  const value = useDayFormatters().formatTimeOfDay(time);
+  const value = useFormatters().formatTimeOfDay(time);
   return (
     <SettingsRow>
       <View className="flex-row items-center gap-2">
@@ -50,8 +49,7 @@ function ReminderTimeRow({ time }: { time: string }) {
 
 export function RemindersGroup() {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const { formatTimeOfDay } = useDayFormatters();
+  const { formatDuration, formatTimeOfDay } = useFormatters();
   const { dailyMinutes, reminderTime, streakAlerts, activityIcon } = useSettings();
   const { permission } = useNotificationPermission();
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);

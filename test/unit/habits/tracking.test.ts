@@ -73,7 +73,7 @@ describe('time', () => {
   });
 
   test('the next save stores the time of a failed save once', async () => {
-    vi.spyOn(console, 'error').mockReturnValue();
+    vi.spyOn(console, 'warn').mockReturnValue();
     vi.spyOn(getDatabase(), 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'));
     expect((await readSession(1)).today.seconds).toBe(60);
   });
