@@ -3,15 +3,12 @@ import { create } from 'zustand';
 import type { DisplaySettings } from '@/webview/reader/protocol';
 
 interface ReaderState {
-  /** True while the Reader route is the focused route. */
-  isFocused: boolean;
   areBarsVisible: boolean;
   displaySettings: DisplaySettings | null;
   renderer: 'web' | 'native';
 }
 
 export const useReaderState = create<ReaderState>(() => ({
-  isFocused: false,
   areBarsVisible: false,
   displaySettings: null,
   renderer: 'web',

@@ -56,6 +56,7 @@ function createFormatters(language: string) {
     /** Rounds down, so that 100% means complete. */
     formatPercent: (fraction: number) => percentFormat.format(Math.floor(fraction * 100 + 1e-9) / 100),
     formatDate: (date: Date | number) => t('common.date.full', getDateParts(new Date(date))),
+    formatMonth: (date: Date | number) => getDateParts(new Date(date)).month,
     formatMonthDay: (date: Date | number) => t('common.date.monthDay', getDateParts(new Date(date))),
     formatWeekday: (date: Date | number) =>
       getItemAt(t('common.date.weekdays').split(','), new Date(date).getDay()),

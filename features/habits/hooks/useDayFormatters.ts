@@ -1,39 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '@/hooks/useFormatters';
 import { getItemAt } from '@/utils/arrays';
 
-import { getUtcDate, type EpochDay } from '../services/localDays';
+import type { EpochDay } from '../services/localDays';
 
-/** The names are comma-separated lists in the locale files, because not every Intl has Igbo dates. */
+/** Returns a date whose local fields are those of `epochDay`. Noon exists on every day of a clock change. */
+function getLocalDate(epochDay: EpochDay): Date {
+  return new Date(1970, 0, 1 + epochDay, 12);
+}
+
 export function useDayFormatters() {
   const { t } = useTranslation();
-
-  function getWeekdayName(list: 'weekdays' | 'shortWeekdays', epochDay: EpochDay): string {
-    return getItemAt(t(`habits.dates.${list}`).split(','), getUtcDate(epochDay).getUTCDay());
-  }
-
-  function getMonthName(list: 'months' | 'shortMonths', epochDay: EpochDay): string {
-    return getItemAt(t(`habits.dates.${list}`).split(','), getUtcDate(epochDay).getUTCMonth());
-  }
-
+  const { formatWeekday, formatMonth, formatMonthDay } = useFormatters();
   return {
-    formatWeekday: (epochDay: EpochDay) => getWeekdayName('shortWeekdays', epochDay),
-    formatMonth: (epochDay: EpochDay) => getMonthName('shortMonths', epochDay),
-    formatLongDay: (epochDay: EpochDay) =>
-      t('habits.dates.longDay', {
-        weekday: getWeekdayName('weekdays', epochDay),
-        day: getUtcDate(epochDay).getUTCDate(),
-        month: getMonthName('months', epochDay),
-      }),
-    formatMonthDay: (epochDay: EpochDay) =>
-      t('habits.dates.monthDay', {
-        day: getUtcDate(epochDay).getUTCDate(),
-        month: getMonthName('shortMonths', epochDay),
-      }),
-    formatMonthYear: (epochDay: EpochDay) =>
-      t('habits.dates.monthYear', {
-        month: getMonthName('shortMonths', epochDay),
-        year: getUtcDate(epochDay).getUTCFullYear(),
-      }),
+    formatWeekday: (epochDay: EpochDay) => formatWeekday(getLocalDate(epochDay)),
+    formatMonth: (epochDay: EpochDay) => formatMonth(getLocalDate(epochDay)),
+    formatMonthDay: (epochDay: EpochDay) => formatMonthDay(getLocalDate(epochDay)),
+    formatMonthYear: (epochDay: EpochDay) => {
+      const date = getLocalDate(epochDay);
+      return t('habits.dates.monthYear', { month: formatMonth(date), year: date.getFullYear() });
+    },
+    formatLongDay: (epochDay: EpochDay) => {
+      const date = getLocalDate(epochDay);
+      return t('habits.dates.longDay', {
+        weekday: getItemAt(t('habits.dates.weekdays').split(','), date.getDay()),
+        day: date.getDate(),
+        month: getItemAt(t('habits.dates.months').split(','), date.getMonth()),
+      });
+    },
   };
 }

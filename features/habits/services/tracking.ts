@@ -1,5 +1,6 @@
 import { getAdapter } from '@/services/device';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
+import { useSelection } from '@/services/reading/selection';
 import { getSession, useReaderSession, type ReaderSession } from '@/services/reading/session';
 import { showErrorToast } from '@/services/toasts';
 
@@ -62,5 +63,6 @@ export function trackReading(): void {
     updateReadingActivity();
   });
   useIsReaderFocused.subscribe(updateReadingActivity);
+  useSelection.subscribe(updateReadingActivity);
   getAdapter('lifecycle').addListener(updateReadingActivity);
 }

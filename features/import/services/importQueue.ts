@@ -138,7 +138,7 @@ function startJobs(imports: readonly PendingImport[]): Promise<ImportJobState[]>
   }));
   useImportQueue.setState(({ jobs }) => ({ jobs: [...jobs, ...newJobs] }));
   newJobs.forEach(startLocalCopy);
-  return Promise.all(newJobs.map((job) => enqueueTask(runJob, job, abortController.signal)));
+  return trackActiveWork(Promise.all(newJobs.map((job) => enqueueTask(runJob, job, abortController.signal))));
 }
 
 /** Imports `requests` one at a time, after any that are already queued. Resolves with the state of each. */

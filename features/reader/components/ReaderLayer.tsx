@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layerStyles } from '@/components/layerStyles';
 import { PageWebView } from '@/components/PageWebView';
 import { ThemedView } from '@/components/theme';
+import { useIsReaderFocused } from '@/services/reading/readerFocus';
 import { useReaderSession } from '@/services/reading/session';
 
 import { usePublishDisplaySettings } from '../hooks/usePublishDisplaySettings';
@@ -22,7 +23,7 @@ const MIN_TOP_MARGIN = 16;
 export function ReaderLayer() {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isFocused = useReaderState((state) => state.isFocused);
+  const isFocused = useIsReaderFocused();
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const { interfaceTheme } = useReadingTheme();

@@ -4,15 +4,9 @@ import { useLayoutEffect } from 'react';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
 import { endSession } from '@/services/reading/session';
 
-import { updateReaderState } from '../store';
-
 /** An empty route. ReaderLayer draws above it, so that the WebView stays loaded between books. */
 export function ReaderRoute() {
   const isFocused = useIsFocused();
-  useLayoutEffect(() => {
-    updateReaderState({ isFocused });
-    return () => updateReaderState({ isFocused: false });
-  }, [isFocused]);
   useLayoutEffect(() => {
     useIsReaderFocused.setState(isFocused);
     return () => useIsReaderFocused.setState(false);

@@ -5,7 +5,8 @@ export function installExpoModules(fakes) {
   const modulesCore = jest.requireMock('expo-modules-core');
   for (const functionName of ['requireNativeModule', 'requireOptionalNativeModule']) {
     const requireStub = modulesCore[functionName];
-    modulesCore[functionName] = (moduleName) => (moduleName in fakes ? fakes[moduleName] : requireStub(moduleName));
+    modulesCore[functionName] = (moduleName) =>
+      moduleName in fakes ? fakes[moduleName] : requireStub(moduleName);
   }
 }
 
