@@ -11,7 +11,7 @@ import { isAppBusy } from './services/busyState';
 import { continueReading } from './services/continueReading';
 import { watchDailyGoal } from './services/goal';
 import { synchronizeReminders } from './services/reminders';
-import { trackReading } from './services/tracking';
+import { trackListening, trackReading } from './services/tracking';
 import { loadReadingHistory } from './store';
 
 export { loadReadingHistory };
@@ -33,6 +33,7 @@ export const habitsFeature: FeatureDescriptor = {
   startupTasks: [
     loadReadingHistory,
     trackReading,
+    trackListening,
     watchDailyGoal,
     synchronizeReminders,
     () => synchronizeActivityIcon(isAppBusy),

@@ -3,8 +3,8 @@ import './support/uiLibraries';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { updateReaderState } from '@/features/reader/store';
 import { getAdapter, installAdapters } from '@/services/device';
+import { useIsReaderFocused } from '@/services/reading/readerFocus';
 
 import {
   changePrefs,
@@ -25,7 +25,7 @@ async function openScan() {
 }
 
 function leaveReader() {
-  return runAction(() => updateReaderState({ isFocused: false }));
+  return runAction(() => useIsReaderFocused.setState(false));
 }
 
 function pressButton(name) {

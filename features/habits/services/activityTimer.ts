@@ -5,7 +5,7 @@ const ACTIVITY_KINDS = ['listening', 'reading'] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 /** How long an activity counts after its latest event: a spoken sentence, or an interaction with the page. */
-const IDLE_TIMEOUTS_MS: Record<ActivityKind, number> = { listening: 90_000, reading: 5 * 60_000 };
+const IDLE_TIMEOUTS_MS: Record<ActivityKind, number> = { listening: 3 * 60_000, reading: 5 * 60_000 };
 
 function getMonotonicTime(): number {
   return Math.round(performance.now());

@@ -2,6 +2,7 @@ import { hasOpenOverlay } from '@/components/Overlay';
 import { hasActiveWork } from '@/services/activeWork';
 import { useDownloads } from '@/services/downloads';
 import { navigation } from '@/services/navigation';
+import { useReadAloud } from '@/services/reading/readAloud';
 
 /** True while closing the app, or covering it with an alert, would interrupt the user or running work. */
 export function isAppBusy(): boolean {
@@ -9,5 +10,6 @@ export function isAppBusy(): boolean {
   const isDownloading = Object.values(useDownloads.getState()).some(
     (state) => state && state.status !== 'failed',
   );
-  return hasPushedScreen || isDownloading || hasOpenOverlay() || hasActiveWork();
+  const isPlayerOpen = useReadAloud.getState().bookId !== null;
+  return hasPushedScreen || isPlayerOpen || isDownloading || hasOpenOverlay() || hasActiveWork();
 }

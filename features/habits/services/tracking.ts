@@ -1,4 +1,5 @@
 import { getAdapter } from '@/services/device';
+import { addSentenceListener, useReadAloud } from '@/services/reading/readAloud';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
 import { useSelection } from '@/services/reading/selection';
 import { getSession, useReaderSession, type ReaderSession } from '@/services/reading/session';
@@ -10,6 +11,7 @@ import { SessionLog } from './sessionLog';
 
 /** The most reading time that a kill can lose. */
 const SAVE_INTERVAL_MS = 15_000;
+const MIN_LISTENING_SAVE_INTERVAL_MS = 5000;
 
 const sessionLog = new SessionLog();
 const activityTimer = new ActivityTimer(sessionLog);
@@ -65,4 +67,20 @@ export function trackReading(): void {
   useIsReaderFocused.subscribe(updateReadingActivity);
   useSelection.subscribe(updateReadingActivity);
   getAdapter('lifecycle').addListener(updateReadingActivity);
+}
+
+/** Driven by sentence events, because timers stop in the background. */
+export function trackListening(): void {
+  let lastSaveTime = 0;
+  addSentenceListener(({ bookId }) => {
+    activityTimer.renewActivity('listening', bookId);
+    if (performance.now() - lastSaveTime < MIN_LISTENING_SAVE_INTERVAL_MS) return;
+    lastSaveTime = performance.now();
+    void saveActivity();
+  });
+  useReadAloud.subscribe(({ bookId, isPlaying }) => {
+    if (isPlaying && bookId !== null) activityTimer.renewActivity('listening', bookId);
+    else activityTimer.stopActivity('listening');
+    void saveActivity();
+  });
 }

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { ReaderLayer } from '@/features/reader/components/ReaderLayer';
 import { startSurfaceController } from '@/features/reader/services/surfaceController';
 import { readerConnection } from '@/features/reader/services/webSurface';
-import { updateReaderState } from '@/features/reader/store';
 import { createPhoneDevice } from '@/platform/device';
 import { installAdapters } from '@/services/device';
+import { useIsReaderFocused } from '@/services/reading/readerFocus';
 import { readingPrefsSchema, usePrefsStore } from '@/services/reading/readingPrefs';
 import { useReaderSession } from '@/services/reading/session';
 import { createDeferred } from '@/utils/deferred';
@@ -70,7 +70,7 @@ export function setUpReader() {
   beforeEach(async () => {
     await runAction(() => useReaderSession.setState({ session: null }));
     usePrefsStore.setState({ defaults: readingPrefsSchema.parse({}) });
-    updateReaderState({ isFocused: true });
+    useIsReaderFocused.setState(true);
     webPage.closeBook.mockClear();
   });
 }

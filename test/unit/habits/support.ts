@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 import { createStore } from 'zustand';
 
 import { getPagePosition } from '@/books/manifest';
-import { saveActivity, trackReading } from '@/features/habits/services/tracking';
+import { saveActivity, trackListening, trackReading } from '@/features/habits/services/tracking';
 import { getHistory, loadReadingHistory, refreshToday } from '@/features/habits/store';
 import { loadManifest } from '@/services/content/preparedFiles';
 import { installAdapters } from '@/services/device';
@@ -36,6 +36,7 @@ export function setUpTracking() {
     vi.useFakeTimers({ toFake: ['Date', 'performance', 'setInterval', 'clearInterval'] });
     installAdapters({ lifecycle, localization: { getTimeZone: () => currentTimeZone } });
     trackReading();
+    trackListening();
   });
   beforeEach(async () => {
     installAdapters({ lifecycle });

@@ -1,9 +1,10 @@
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { getPageCount } from '@/books/manifest';
 import { queryBookTotals } from '@/features/habits/services/queries';
 import { getHistory, loadReadingHistory } from '@/features/habits/store';
 import { getDatabase } from '@/services/database';
+import { emitSentenceEvent, useReadAloud } from '@/services/reading/readAloud';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
 
 import {
@@ -76,6 +77,42 @@ describe('time', () => {
     vi.spyOn(console, 'warn').mockReturnValue();
     vi.spyOn(getDatabase(), 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'));
     expect((await readSession(1)).today.seconds).toBe(60);
+  });
+});
+
+describe('listening', () => {
+  /** Speaks sentences of ten seconds each. */
+  async function speakSentences(sentenceCount) {
+    useReadAloud.setState({ bookId: fixture.book.id, isPlaying: true });
+    for (let index = 0; index < sentenceCount; index++) {
+      emitSentenceEvent({ bookId: fixture.book.id });
+      await advanceSeconds(10);
+    }
+  }
+
+  const pauseSpeech = () => useReadAloud.setState({ isPlaying: false });
+  afterEach(pauseSpeech);
+
+  test('background listening is saved without a timer', async () => {
+    setForeground(false);
+    await speakSentences(12);
+    expect(vi.getTimerCount()).toBe(0);
+    expect(await queryBookTotals(fixture.book.id)).toMatchObject({ seconds: 110, listeningSeconds: 110 });
+  });
+
+  test('listening with the book in front counts once', async () => {
+    openReader();
+    await advanceSeconds(20);
+    await speakSentences(6);
+    pauseSpeech();
+    await advanceSeconds(20);
+    expect((await closeReader()).today).toMatchObject({ seconds: 100, listeningSeconds: 60 });
+  });
+
+  test('a stalled player stops counting after three minutes', async () => {
+    await speakSentences(1);
+    await advanceSeconds(3600);
+    expect((await closeReader()).today.listeningSeconds).toBe(180);
   });
 });
 
