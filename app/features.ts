@@ -7,6 +7,7 @@ import { listenFeature } from '@/features/listen';
 import { readerFeature } from '@/features/reader';
 import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
+import { translateFeature } from '@/features/translate';
 import type { FeatureDescriptor } from '@/services/features';
 
 export const features: readonly FeatureDescriptor[] = [
@@ -20,4 +21,5 @@ export const features: readonly FeatureDescriptor[] = [
   searchFeature,
   listenFeature,
   importFeature,
+  translateFeature,
 ];

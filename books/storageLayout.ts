@@ -2,6 +2,8 @@
 export const CACHE_VERSION_NAME = 'v1';
 
 export const BOOKS_ROOT = 'books';
+/** User data: `<bookId>/<translationId>/` holds the section files of one translation. */
+export const TRANSLATIONS_ROOT = 'translations';
 export const STAGING_ROOT = 'staging';
 /** Copies of the files in the import queue. Unlike staged files, they survive a restart. */
 export const INBOX_ROOT = 'inbox';

@@ -11,6 +11,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { incomingFiles } from './incomingFiles';
+import { hardware } from './hardware';
 import { inference } from './inference';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
@@ -41,6 +42,7 @@ export function createPhoneDevice(): Device {
     haptics,
     imagePicker,
     incomingFiles,
+    hardware,
     inference,
     lifecycle,
     localization,

@@ -12,6 +12,7 @@ export type StackParamList = {
   Reader: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Voices: undefined;
+  Translate: { bookId: string } | undefined;
 };
 
 export const navigation = createNavigationContainerRef<StackParamList>();

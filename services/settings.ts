@@ -22,6 +22,8 @@ export const appSettingsSchema = z.object({
   /** The value that `reminderTime` gets when the reminder is turned on. */
   lastReminderTime: timeOfDaySchema.catch('19:00'),
   streakAlerts: z.boolean().catch(false),
+  /** The target language that was selected last. */
+  translationLanguage: z.string().nullable().catch(null),
   /** Null follows the device language. */
   uiLanguage: z.enum(UI_LANGUAGES).nullable().catch(null),
   /** Null follows the device color scheme. */

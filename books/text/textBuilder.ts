@@ -9,6 +9,8 @@ export interface TextRun<Source> {
   readonly sourceOffset: number;
   readonly textOffset: number;
   readonly length: number;
+  /** Set when `source` holds a translation of the run. Offsets then map to it proportionally. */
+  readonly translatedLength?: number;
 }
 
 export type RangeEdge = 'start' | 'end';
@@ -61,10 +63,11 @@ export function findSourcePoint<Source>(
   const characterOffset = edge === 'start' ? textOffset : textOffset - 1;
   const run = runs[findFloorIndex(runs, (candidate) => candidate.textOffset <= characterOffset)];
   if (!run) return null;
-  return {
-    source: run.source,
-    sourceOffset: run.sourceOffset + clampNumber(textOffset - run.textOffset, 0, run.length),
-  };
+  const { source, sourceOffset, length, translatedLength } = run;
+  const distance = clampNumber(textOffset - run.textOffset, 0, length);
+  if (translatedLength === undefined) return { source, sourceOffset: sourceOffset + distance };
+  const roundOutward = edge === 'start' ? Math.floor : Math.ceil;
+  return { source, sourceOffset: sourceOffset + roundOutward((distance * translatedLength) / length) };
 }
 
 /** Maps `sourceOffset` in the source of `run` to the nearest text offset inside `run`. */

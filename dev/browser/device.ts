@@ -3,6 +3,7 @@ import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { audio } from '@/platform/audio';
 import { haptics } from '@/platform/haptics';
 import { imagePicker } from '@/platform/imagePicker';
+import { hardware } from '@/platform/hardware';
 import { lifecycle } from '@/platform/lifecycle';
 import { localization } from '@/platform/localization';
 import { network } from '@/platform/network';
@@ -36,6 +37,7 @@ export function createBrowserDevice(): Device {
     haptics,
     imagePicker,
     incomingFiles,
+    hardware,
     inference,
     lifecycle,
     localization,

@@ -67,7 +67,7 @@ async function loadScores(leaderboardDirectory: string, releases: Release[]): Pr
 
 function createPair({ pairName, testSet, chrF }: Score, release: Release): LanguagePair | null {
   const scoredLabels = pairName.split('-');
- const [source, target] = scoredLabels.map(getLanguageCode);
+  const [source, target] = scoredLabels.map(getLanguageCode);
   if (!source || !target || (source === 'en') === (target === 'en')) return null;
   const targetLabel = findLabel(release.targetLabels, target, scoredLabels);
   if (!targetLabel || !findLabel(release.sourceLabels, source, scoredLabels)) return null;

@@ -7,6 +7,7 @@ import type { AudioOutput, SystemSpeech } from './audio';
 import type { FileStore } from './files';
 import type { ImagePicker } from './imagePicker';
 import type { IncomingFiles } from './incomingFiles';
+import type { Hardware } from './hardware';
 import type { Inference } from './inference';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
@@ -32,6 +33,7 @@ export interface Device {
   haptics: Haptics;
   imagePicker: ImagePicker;
   incomingFiles: IncomingFiles;
+  hardware: Hardware;
   inference: Inference;
   lifecycle: AppLifecycle;
   localization: Localization;

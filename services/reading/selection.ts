@@ -12,6 +12,8 @@ export interface SelectedPassage {
   range: TextRange;
   /** The words in `range`, without ruby, note markers and images. */
   text: string;
+  /** The selected words of a translation. `range` and `text` are then those of their source sentences. */
+  translatedText?: string;
   /** Empty unless the passage was selected on a PDF page. */
   pageRects: PageRect[];
 }

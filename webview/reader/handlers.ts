@@ -8,6 +8,7 @@ import { createMarkHandlers } from './marks/markHandlers';
 import type { OpenBookParams, readerMethods } from './protocol';
 import { openReflowSource } from './reflow/reflowSource';
 import { RenditionController } from './renditionController';
+import { setSentenceLoader } from './translation/sectionTranslation';
 import type { ReaderHost, SectionSource } from './types';
 
 export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof readerMethods> {
@@ -15,6 +16,7 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
   const inputController = new InputController(controller, host);
   const framePool = new FramePool((frameDocument) => listenForInput(frameDocument, inputController));
   listenForInput(document, inputController);
+  setSentenceLoader(host.loadTranslatedSentences);
 
   async function openSource(params: OpenBookParams): Promise<SectionSource> {
     if (params.format === 'epub') return openEpubSource(params, framePool, host);

@@ -10,6 +10,16 @@ const sessionId = z.int();
 
 export const ZOOM_LIMITS = { minimum: 50, maximum: 400 };
 
+const translationDisplaySchema = z.object({
+  mode: z.enum(['translation', 'both']),
+  language: z.string(),
+  /** A new value makes each section load its translated sentences again. */
+  revision: z.int(),
+});
+
+/** `text` is the translation of the source text from `start` to `end`. */
+const translatedSentenceSchema = z.object({ start: z.int(), end: z.int(), text: z.string() });
+
 export const displaySettingsSchema = z.object({
   layout: z.enum(['paged', 'vertical']),
   colors: z.object({ isDark: z.boolean(), page: z.string(), text: z.string(), link: z.string() }),
@@ -24,6 +34,7 @@ export const displaySettingsSchema = z.object({
   allowsSpreads: z.boolean(),
   /** A percentage. 100 fits a fixed-size page to the screen, or to its width in the vertical layout. */
   zoom: z.number(),
+  translation: translationDisplaySchema.optional(),
   /** Translated text that the page displays or gives to screen readers. */
   labels: z.object({ page: z.string(), sectionFailed: z.string(), retry: z.string() }),
 });
@@ -88,6 +99,7 @@ const selectionReportSchema = z.object({
   range: textRangeSchema,
   bounds: z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() }),
   pageRects: z.array(pageRectSchema),
+  translatedText: z.string().optional(),
 });
 
 export type Mark = z.infer<typeof markSchema>;
@@ -96,6 +108,8 @@ export type SelectionReport = z.infer<typeof selectionReportSchema>;
 export type Bounds = SelectionReport['bounds'];
 
 export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
+export type TranslationDisplay = z.infer<typeof translationDisplaySchema>;
+export type TranslatedSentence = z.infer<typeof translatedSentenceSchema>;
 export type OpenBookParams = z.infer<typeof openBookParamsSchema>;
 export type LocationReport = z.infer<typeof locationReportSchema>;
 export type AutoScroll = z.infer<typeof autoScrollSchema>;
@@ -120,6 +134,7 @@ export const readerMethods = {
 /** Calls from the reader page to the app. */
 export const readerHostMethods = {
   ...fileRangeMethods,
+  loadTranslatedSentences: { params: z.int().nonnegative(), result: z.array(translatedSentenceSchema) },
   reportSelection: { params: selectionReportSchema.nullable(), result: z.void() },
   reportLocation: { params: z.object({ sessionId, report: locationReportSchema }), result: z.void() },
   reportCenterTap: { params: z.void(), result: z.void() },

@@ -6,8 +6,8 @@ import { showToast } from '@/services/toasts';
 
 import { editPassageNote } from './highlights';
 
-async function copyPassage({ text }: SelectedPassage): Promise<void> {
-  if (!(await setStringAsync(text))) throw new Error('The clipboard rejected the text');
+async function copyPassage({ text, translatedText }: SelectedPassage): Promise<void> {
+  if (!(await setStringAsync(translatedText ?? text))) throw new Error('The clipboard rejected the text');
   showToast({ message: i18n.t('annotations.copied') });
 }
 

@@ -12,6 +12,7 @@ import {
   type ReadingPrefs,
 } from '@/services/reading/readingPrefs';
 import { useReaderSession } from '@/services/reading/session';
+import { useTranslatedText } from '@/services/reading/translatedText';
 import { showErrorToast } from '@/services/toasts';
 
 import { useReadingTheme } from '../hooks/useReadingTheme';
@@ -31,14 +32,17 @@ function BookPrefsRows() {
   const canReflow = useReaderSession(
     ({ session }) => session?.book.format === 'pdf' && session.book.hasTextLayer,
   );
+  const isTranslated = useTranslatedText(({ translatedText }) => translatedText !== null);
   const fixedLayoutFlags =
     manifest?.format === 'epub'
       ? manifest.sections.map(({ isFixedLayout }) => isFixedLayout)
-      : [!(canReflow && prefs.isPdfReflowed)];
+      : [!(canReflow && (prefs.isPdfReflowed || isTranslated))];
   return (
     <View className="-mx-4">
       <ChoiceRow name="layout" value={prefs.layout} onChange={changePrefs} />
-      {canReflow && <SwitchRow name="isPdfReflowed" value={prefs.isPdfReflowed} onChange={changePrefs} />}
+      {canReflow && !isTranslated && (
+        <SwitchRow name="isPdfReflowed" value={prefs.isPdfReflowed} onChange={changePrefs} />
+      )}
       {fixedLayoutFlags.includes(false) && <TypographyRows prefs={prefs} onChange={changePrefs} />}
       {fixedLayoutFlags.includes(true) && <SliderRow name="zoom" value={prefs.zoom} onChange={changePrefs} />}
       <ScreenRows prefs={prefs} onChange={changePrefs} />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/components/theme';
 import { readingThemes } from '@/constants/tokens';
-import { useReadingPrefs, type ReadingPrefs } from '@/services/reading/readingPrefs';
+import { useReadingPrefs } from '@/services/reading/readingPrefs';
+import { useTranslatedText } from '@/services/reading/translatedText';
 import { displaySettingsSchema } from '@/webview/reader/protocol';
 
 import { updateReaderState } from '../store';
@@ -19,15 +20,21 @@ export function usePublishDisplaySettings(): void {
       sectionFailed: t('layout.sectionFailed'),
       retry: t('common.retry'),
     };
-    function publishSettings(prefs: ReadingPrefs): void {
+    function publishSettings(): void {
+      const prefs = useReadingPrefs.getState();
+      const translation = useTranslatedText.getState().translatedText?.display;
       const themeName = prefs.theme ?? interfaceThemeName;
       const themeSettings = { colors: readingThemes[themeName], overridesColors: themeName !== 'light' };
       // Parsing drops the preferences that do not affect the page.
       updateReaderState({
-        displaySettings: displaySettingsSchema.parse({ ...prefs, ...themeSettings, labels }),
+        displaySettings: displaySettingsSchema.parse({ ...prefs, ...themeSettings, labels, translation }),
       });
     }
-    publishSettings(useReadingPrefs.getState());
-    return useReadingPrefs.subscribe(publishSettings);
+    publishSettings();
+    const subscriptions = [
+      useReadingPrefs.subscribe(publishSettings),
+      useTranslatedText.subscribe(publishSettings),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [t, interfaceThemeName]);
 }

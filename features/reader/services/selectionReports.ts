@@ -12,9 +12,9 @@ export async function reportSelection(report: SelectionReport | null): Promise<v
   useSelection.setState({ selection: null });
   const book = getSession()?.book;
   if (!report || !book) return;
-  const { range, bounds, pageRects } = report;
+  const { range, bounds, pageRects, translatedText } = report;
   const text = await loadPassageText(book, range);
   if (report !== latestReport || text === '') return;
   hideBars();
-  useSelection.setState({ selection: { passage: { book, range, text, pageRects }, bounds } });
+  useSelection.setState({ selection: { passage: { book, range, text, translatedText, pageRects }, bounds } });
 }

@@ -3,6 +3,7 @@ import { PAGE_TERMINATED_CODE } from '@/services/pages/pageConnection';
 import { useReadingPrefs } from '@/services/reading/readingPrefs';
 import { getSession, updateSession, useReaderSession, type ReaderSession } from '@/services/reading/session';
 import { setActiveSurface } from '@/services/reading/surface';
+import { useTranslatedText } from '@/services/reading/translatedText';
 import { waitForForeground } from '@/services/scheduler';
 import { CodedError } from '@/utils/codedError';
 import { logError } from '@/utils/logging';
@@ -118,6 +119,7 @@ export function reportNativeFailure(error: Error): void {
 
 export function startSurfaceController(): void {
   useReaderSession.subscribe(synchronizeSurfaces);
+  useTranslatedText.subscribe(synchronizeSurfaces);
   useReadingPrefs.subscribe(({ isPdfReflowed }, previousPrefs) => {
     if (isPdfReflowed !== previousPrefs.isPdfReflowed) synchronizeSurfaces();
   });

@@ -4,6 +4,7 @@ import { fileRangeHandlers } from '@/services/pages/fileRanges';
 import { PageConnection } from '@/services/pages/pageConnection';
 import { setGestureZoom, useReadingPrefs } from '@/services/reading/readingPrefs';
 import { reportLocation } from '@/services/reading/session';
+import { loadTranslatedSentences, useTranslatedText } from '@/services/reading/translatedText';
 import { readerHostMethods, readerMethods, type LocationReport } from '@/webview/reader/protocol';
 
 import { toggleBars, useReaderState } from '../store';
@@ -16,6 +17,7 @@ let withheldReport: { sessionId: number; report: LocationReport } | null = null;
 
 export const readerConnection = new PageConnection('reader', readerMethods, readerHostMethods, {
   ...fileRangeHandlers,
+  loadTranslatedSentences,
   reportSelection,
   reportLocation({ sessionId, report }) {
     if (useReaderState.getState().renderer === 'web') reportLocation(sessionId, report);
@@ -41,7 +43,8 @@ export function publishWithheldReport(): void {
 }
 
 export function isBookReflowed({ format, hasTextLayer }: Book): boolean {
-  return format === 'pdf' && hasTextLayer && useReadingPrefs.getState().isPdfReflowed;
+  const isTranslated = useTranslatedText.getState().translatedText !== null;
+  return format === 'pdf' && hasTextLayer && (useReadingPrefs.getState().isPdfReflowed || isTranslated);
 }
 
 /** Returns the parameters of `openBook` that identify the content. */

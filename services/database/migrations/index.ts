@@ -4,6 +4,7 @@ import { libraryMigration } from './library';
 import { pendingImportsMigration } from './pendingImports';
 import { habitsMigration } from './habits';
 import { readingPrefsMigration } from './readingPrefs';
+import { translationsMigration } from './translations';
 
 /** Migration N is at index N - 1. Append only: a released migration never changes. */
 export const migrations: readonly string[] = [
@@ -14,4 +15,5 @@ export const migrations: readonly string[] = [
   annotationsMigration,
   pendingImportsMigration,
   habitsMigration,
+  translationsMigration,
 ];

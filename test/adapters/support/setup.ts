@@ -26,6 +26,7 @@ installExpoModules({
   ExpoBrightness: brightnessModule,
   ExpoAudio: mediaModules.audioModule,
   ExpoCrypto: systemModules.cryptoModule,
+  ExpoDevice: systemModules.deviceModule,
   ExpoDocumentPicker: systemModules.documentPickerModule,
   ExpoHaptics: systemModules.hapticsModule,
   ExpoImageManipulator: imageManipulatorModule,

@@ -10,6 +10,8 @@ export const assetModule = {
 
 export const cryptoModule = { randomUUID };
 
+export const deviceModule = { totalMemory: 3_000_000_000 };
+
 export const documentPickerModule = {
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 };

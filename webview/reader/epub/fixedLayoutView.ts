@@ -31,6 +31,7 @@ export class FixedLayoutView extends FrameView implements SectionView {
   }
 
   async applyLayout(layout: ViewLayout): Promise<void> {
+    await this.applyTranslation(layout);
     await this.waitForImages();
     const [image] = this.frame.document.images;
     const pageSize =

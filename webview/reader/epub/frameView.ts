@@ -3,6 +3,7 @@ import type { ExtractedText } from '@/books/text/extractText';
 import { resizeElement } from '../layout/stage';
 import { extractDomText } from '../text/domText';
 import { createMarkContainer, unpublishSection, type RenderedSection } from '../text/renderedSections';
+import { SectionTranslation } from '../translation/sectionTranslation';
 import type { Size, ViewLayout } from '../types';
 import type { Frame, FramePool } from './framePool';
 import type { LoadedSection } from './sectionLoader';
@@ -18,8 +19,9 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
 export abstract class FrameView {
   readonly element: HTMLElement;
   size: Size = { width: 0, height: 0 };
-  protected readonly sectionText: ExtractedText<Node>;
+  protected sectionText: ExtractedText<Node>;
   protected readonly renderedSection: RenderedSection;
+  private readonly translation: SectionTranslation;
 
   constructor(
     protected readonly frame: Frame,
@@ -29,6 +31,7 @@ export abstract class FrameView {
     this.element = frame.element;
     frame.document.documentElement.replaceWith(section.root);
     this.sectionText = extractDomText(frame.document.body);
+    this.translation = new SectionTranslation(frame.document, section.sectionIndex);
     this.renderedSection = {
       sectionIndex: section.sectionIndex,
       runs: this.sectionText.runs,
@@ -41,6 +44,15 @@ export abstract class FrameView {
     unpublishSection(this.renderedSection);
     this.pool.releaseFrame(this.frame);
     this.section.releaseResources();
+  }
+
+  /** Shows, updates or hides the translation. Returns whether the content changed. */
+  protected async applyTranslation({ settings }: ViewLayout): Promise<boolean> {
+    const translatedRuns = await this.translation.applyDisplay(settings.translation);
+    if (!translatedRuns) return false;
+    this.sectionText = { ...this.sectionText, runs: translatedRuns.positionRuns };
+    this.renderedSection.runs = translatedRuns.runs;
+    return true;
   }
 
   /** Lays the document out at `documentSize` and scales it to `size`. */

@@ -23,6 +23,7 @@ export class ReflowableView extends FrameView implements SectionView {
   private expectedScrollDistance = 0;
   private readonly pageStartOffsets = new Map<number, number>();
   private readonly hasOwnLanguage = this.section.root.matches('[*|lang]');
+  private readonly inlineWritingMode = this.section.root.style.writingMode;
   private readonly layoutStyle = this.frame.document.createElement('style');
   /** Extends the scrollable area over the trailing margin of the last page. */
   private readonly spacer = this.frame.document.createElement('reader-spacer');
@@ -31,10 +32,12 @@ export class ReflowableView extends FrameView implements SectionView {
     const { documentElement: root, fonts } = this.frame.document;
     // A relayout can clamp the scroll offset, which is not a request for another page.
     this.frame.document.removeEventListener('scroll', this.handleScroll);
+    const hasNewContent = await this.applyTranslation(layout);
     this.resizeView(layout, layout.size);
     this.spacer.remove();
     this.updateStyles(layout);
     if (!this.layoutStyle.isConnected) this.installStyles(layout);
+    else if (hasNewContent) this.updateColumnFlow(layout);
     await this.waitForImages();
     // A font starts to load only when a layout needs it.
     root.getBoundingClientRect();
@@ -149,17 +152,24 @@ export class ReflowableView extends FrameView implements SectionView {
   }
 
   private installStyles(layout: ViewLayout): void {
-    const { document: frameDocument, window: frameWindow } = this.frame;
+    const frameDocument = this.frame.document;
     frameDocument.head.prepend(
       Object.assign(frameDocument.createElement('style'), { textContent: DEFAULT_CSS }),
       this.layoutStyle,
     );
+    this.updateColumnFlow(layout);
+  }
+
+  private updateColumnFlow(layout: ViewLayout): void {
+    const { document: frameDocument, window: frameWindow } = this.frame;
+    frameDocument.documentElement.style.writingMode = this.inlineWritingMode;
     // The columns belong to the root element, and books often set these two properties on the body.
     const { writingMode, direction } = frameWindow.getComputedStyle(frameDocument.body);
+    const previousFlow = this.columnFlow;
     if (writingMode.startsWith('vertical')) this.columnFlow = 'vertical';
-    else if (direction === 'rtl') this.columnFlow = 'rtl';
+    else this.columnFlow = direction === 'rtl' ? 'rtl' : 'ltr';
     Object.assign(frameDocument.documentElement.style, { writingMode, direction });
-    if (this.columnFlow === 'vertical') this.updateStyles(layout);
+    if (this.columnFlow !== previousFlow) this.updateStyles(layout);
   }
 
   /** The paginator centers a view that is smaller than the screen. */

@@ -1,7 +1,7 @@
 import type { TextRange } from '@/books/text/types';
 
 import type { Bounds } from '../protocol';
-import { createDomRange } from '../text/domText';
+import { createDomRanges } from '../text/domText';
 import { listRenderedSections, type RenderedSection } from '../text/renderedSections';
 
 /** Returns the sections of `ownerDocument` in reading order, without hidden neighbors. */
@@ -33,12 +33,12 @@ function listTextRects(ownerDocument: Document, range: Range): DOMRect[] {
 export function listRangeRects(section: RenderedSection, { start, end }: TextRange): DOMRect[] {
   const { sectionIndex, runs } = section;
   if (sectionIndex < start.sectionIndex || sectionIndex > end.sectionIndex) return [];
-  const domRange = createDomRange(
+  const domRanges = createDomRanges(
     runs,
     sectionIndex === start.sectionIndex ? start.offset : 0,
     sectionIndex === end.sectionIndex ? end.offset : Infinity,
   );
-  return domRange ? listTextRects(section.document, domRange) : [];
+  return domRanges.flatMap((domRange) => listTextRects(section.document, domRange));
 }
 
 /**

@@ -1,20 +1,38 @@
 import type { PageRect } from '@/books/locators/locator';
-import { getTextOffset } from '@/books/text/textBuilder';
+import type { OffsetRange } from '@/books/text/extractText';
+import { comparePositions } from '@/books/text/positions';
+import { getTextOffset, type TextRun } from '@/books/text/textBuilder';
 import type { TextRange } from '@/books/text/types';
 
 import type { RenderedSection } from '../text/renderedSections';
 import { listDisplayedSections, listRangeRects } from './geometry';
+
+/** The words of a translation have no counterparts, so any part of one selects its whole source sentence. */
+function getSelectedOffsets(run: TextRun<Node>, sourceStart: number, sourceEnd: number): OffsetRange {
+  const { textOffset, length, translatedLength } = run;
+  if (translatedLength === undefined)
+    return { start: getTextOffset(run, sourceStart), end: getTextOffset(run, sourceEnd) };
+  const isSelected = sourceStart < Math.min(sourceEnd, translatedLength);
+  return { start: textOffset, end: isSelected ? textOffset + length : textOffset };
+}
 
 /** Returns the non-empty part of each run of `section` that is inside `domRange`. */
 function listSelectedRuns({ sectionIndex, runs }: RenderedSection, domRange: Range): TextRange[] {
   const { startContainer, startOffset, endContainer, endOffset } = domRange;
   return runs
     .filter((run) => domRange.intersectsNode(run.source))
-    .map((run) => ({
-      start: { sectionIndex, offset: getTextOffset(run, run.source === startContainer ? startOffset : 0) },
-      end: { sectionIndex, offset: getTextOffset(run, run.source === endContainer ? endOffset : Infinity) },
-    }))
-    .filter(({ start, end }) => start.offset < end.offset);
+    .map((run) =>
+      getSelectedOffsets(
+        run,
+        run.source === startContainer ? startOffset : 0,
+        run.source === endContainer ? endOffset : Infinity,
+      ),
+    )
+    .filter(({ start, end }) => start < end)
+    .map(({ start, end }) => ({
+      start: { sectionIndex, offset: start },
+      end: { sectionIndex, offset: end },
+    }));
 }
 
 /** Converts the selection of `ownerDocument` to a range of the text layer. It may span several PDF pages. */
@@ -25,8 +43,18 @@ export function readSelectedRange(ownerDocument: Document): TextRange | null {
   const parts = listDisplayedSections(ownerDocument).flatMap((section) =>
     listSelectedRuns(section, domRange),
   );
-  const [firstPart, lastPart] = [parts.at(0), parts.at(-1)];
-  return firstPart && lastPart ? { start: firstPart.start, end: lastPart.end } : null;
+  const positions = parts.flatMap((part) => [part.start, part.end]).sort(comparePositions);
+  const [start, end] = [positions.at(0), positions.at(-1)];
+  return start && end ? { start, end } : null;
+}
+
+/** Returns the selected words when they include a translation, which the text layer does not hold. */
+export function readSelectedTranslation(ownerDocument: Document): string | undefined {
+  const selection = ownerDocument.getSelection();
+  const includesTranslation = listDisplayedSections(ownerDocument).some(({ runs }) =>
+    runs.some(({ source, translatedLength }) => translatedLength && selection?.containsNode(source, true)),
+  );
+  return includesTranslation ? selection?.toString().trim() || undefined : undefined;
 }
 
 function getFraction(length: number, totalLength: number): number {

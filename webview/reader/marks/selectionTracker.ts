@@ -5,7 +5,7 @@ import type { SelectionReport } from '../protocol';
 import { subscribeToSections } from '../text/renderedSections';
 import { getVisibleBounds, listDisplayedSections, listRangeRects } from './geometry';
 import type { MarkLayer } from './markLayer';
-import { listPageRects, readSelectedRange } from './selectedRange';
+import { listPageRects, readSelectedRange, readSelectedTranslation } from './selectedRange';
 
 /** The page receives no pointer events for the system's selection handles, so reports are debounced. */
 const REPORT_DELAY_MS = 200;
@@ -110,7 +110,8 @@ export class SelectionTracker {
     const rects = sections.flatMap((section) => listRangeRects(section, range));
     const bounds = getVisibleBounds(this.activeDocument, rects);
     const pageRects = sections.flatMap((section) => listPageRects(section, range));
-    return bounds && { range, bounds, pageRects: pageRects.slice(0, MAX_PAGE_RECT_COUNT) };
+    const translatedText = readSelectedTranslation(this.activeDocument);
+    return bounds && { range, bounds, translatedText, pageRects: pageRects.slice(0, MAX_PAGE_RECT_COUNT) };
   }
 
   private sendReport(report: SelectionReport | null): void {

@@ -39,3 +39,17 @@ export function createDomRange(runs: readonly TextRun<Node>[], start: number, en
   setRangeEdge(range, 'end', endPoint);
   return range;
 }
+
+/** Returns the DOM ranges that display the offsets from `start` to `end`, with each translated run whole. */
+export function createDomRanges(runs: readonly TextRun<Node>[], start: number, end: number): Range[] {
+  const overlappingRuns = runs.filter(
+    ({ textOffset, length }) => textOffset < end && textOffset + length > start,
+  );
+  const isTranslated = (run: TextRun<Node>) => run.translatedLength !== undefined;
+  const ranges = overlappingRuns.some(isTranslated)
+    ? overlappingRuns.map((run) =>
+        isTranslated(run) ? createDomRange([run], 0, Infinity) : createDomRange([run], start, end),
+      )
+    : [createDomRange(runs, start, end)];
+  return ranges.filter((range) => range !== null);
+}

@@ -3,8 +3,8 @@ import type { TextRun } from '@/books/text/textBuilder';
 /** A section that is laid out, either on screen or as a hidden neighbor. */
 export interface RenderedSection {
   readonly sectionIndex: number;
-  /** Maps the offsets of the text layer to DOM nodes. */
-  readonly runs: readonly TextRun<Node>[];
+  /** Maps the offsets of the text layer to DOM nodes. Replaced when a translation is shown or hidden. */
+  runs: readonly TextRun<Node>[];
   /** The document of a frame for an EPUB. All pages of a PDF share the top-level document. */
   readonly document: Document;
   /**
