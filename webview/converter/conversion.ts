@@ -3,15 +3,21 @@ import type * as z from 'zod';
 
 import type { ArchiveEntry } from '@/books/archive';
 import { readDocument } from '@/books/formats/readDocument';
-import type { FileRange } from '@/books/writer/document';
+import { normalizeLanguageTag } from '@/books/metadata';
+import { hasVisibleContent } from '@/books/writer/contentModel';
+import type { FileRange, ImageSource } from '@/books/writer/document';
 import type { ImageTranscoder } from '@/books/writer/images';
-import { streamEpub } from '@/books/writer/streamEpub';
+import { streamEpub, type EpubDocument } from '@/books/writer/streamEpub';
+import { isElement, type MarkupNode } from '@/books/xml/markupTree';
 import { concatBytes } from '@/utils/bytes';
 
 import type { ConverterHost } from './environment';
-import type { converterMethods } from './protocol';
+import type { BookInspection, converterMethods } from './protocol';
 
-export type ConversionParams = Omit<z.output<typeof converterMethods.convertToEpub.params>, 'entriesPath'> & {
+export type ConversionParams = Omit<
+  z.output<typeof converterMethods.convertToEpub.params>,
+  'entriesPath' | 'coverDirectory'
+> & {
   entries: ArchiveEntry[];
 };
 
@@ -19,6 +25,8 @@ export interface ConversionServices {
   readFile(path: string): Promise<Uint8Array>;
   appendOutput: ConverterHost['appendOutput'];
   transcodeImage: ImageTranscoder;
+  /** Resolves with false when `bytes` is not suitable as a cover. */
+  writeCover(bytes: Uint8Array): Promise<boolean>;
 }
 
 /** As base64, a chunk fills two thirds of a bridge message. */
@@ -60,10 +68,19 @@ class BridgeFileWriter {
   }
 }
 
+/** Returns the declared cover, or else an image that precedes all text. */
+function findCoverImage({ chapters, images, coverKey }: EpubDocument): ImageSource | undefined {
+  let node = chapters.map(({ body }): MarkupNode => body).find(hasVisibleContent);
+  while (isElement(node) && node.name !== 'img') node = node.children.find(hasVisibleContent);
+  return (
+    images?.get(coverKey ?? '') ?? (isElement(node) ? images?.get(node.attributes.src ?? '') : undefined)
+  );
+}
+
 export async function runConversion(
   { format, sourcePath, entries, outputPath, encoding, ...naming }: ConversionParams,
   services: ConversionServices,
-): Promise<void> {
+): Promise<BookInspection> {
   const readFile = (path: string) => services.readFile(path);
   const book = await readDocument(format, { path: sourcePath, entries, encoding, readFile }, naming);
   const writer = new BridgeFileWriter(services, outputPath);
@@ -73,4 +90,14 @@ export async function runConversion(
     (bytes) => services.transcodeImage(bytes),
   );
   await writer.flushBytes();
+  const cover = findCoverImage(book);
+  return {
+    title: book.metadata.title,
+    author: book.metadata.author,
+    language: normalizeLanguageTag(book.metadata.language),
+    // A view of a MOBI record is copied, because posting it would clone the whole file.
+    hasCover: cover !== undefined && (await services.writeCover((await cover.readBytes()).slice())),
+    pageCount: null,
+    hasTextLayer: format !== 'cbz',
+  };
 }

@@ -3,7 +3,7 @@ import { toUint8Array } from 'js-base64';
 import type { ArchiveEntry } from '@/books/archive';
 import type { RpcHandlers } from '@/utils/rpc';
 
-import { encodeJpeg, scaleImage } from './covers';
+import { encodeJpeg, scaleImage, writeCoverImage } from './covers';
 import { readJsonFile, type ConverterEnvironment } from './environment';
 import type { converterMethods } from './protocol';
 
@@ -21,11 +21,12 @@ export function createConversionHandlers(environment: ConverterEnvironment): Con
   }
 
   return {
-    async convertToEpub({ entriesPath, ...params }) {
+    async convertToEpub({ entriesPath, coverDirectory, ...params }) {
       const entries = entriesPath ? await readJsonFile<ArchiveEntry[]>(environment, entriesPath) : [];
-      await runConversion(
+      const writeCover = (bytes: Uint8Array) => writeCoverImage(environment, bytes, '', coverDirectory);
+      return runConversion(
         { ...params, entries },
-        { readFile, transcodeImage, appendOutput: host.appendOutput },
+        { readFile, transcodeImage, writeCover, appendOutput: host.appendOutput },
       );
     },
     async previewEncodings(path) {

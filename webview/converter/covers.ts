@@ -6,6 +6,8 @@ import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from './protocol';
 export const COVER_LENGTH = 1200;
 export const THUMBNAIL_LENGTH = 510;
 const JPEG_QUALITY = 0.85;
+/** A smaller image is an ornament or a logo, not a cover. */
+const MIN_COVER_LENGTH = 100;
 
 type ImageSource = HTMLCanvasElement | HTMLImageElement;
 
@@ -58,4 +60,17 @@ export async function writeCoverFiles(
   for (const [fileName, canvas] of Object.entries(canvasesByFileName)) {
     await writeJpegFile(environment, canvas, `${directory}/${fileName}`);
   }
+}
+
+/** Writes the cover files from an encoded image. Returns false when it is unreadable or too small. */
+export async function writeCoverImage(
+  environment: ConverterEnvironment,
+  bytes: Uint8Array,
+  mediaType: string,
+  directory: string,
+): Promise<boolean> {
+  const image = await environment.decodeImage(bytes, mediaType).catch(() => null);
+  if (!image || Math.min(image.width, image.height) < MIN_COVER_LENGTH) return false;
+  await writeCoverFiles(environment, image, directory);
+  return true;
 }

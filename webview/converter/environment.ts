@@ -4,7 +4,7 @@ import type { RpcClient } from '@/utils/rpc';
 import type { StoredFile } from '@/webview/shared/protocol';
 
 import type { ConversionParams, ConversionServices } from './conversion';
-import type { converterHostMethods } from './protocol';
+import type { BookInspection, converterHostMethods } from './protocol';
 
 export type ConverterHost = RpcClient<typeof converterHostMethods>;
 
@@ -12,7 +12,7 @@ export type ConverterHost = RpcClient<typeof converterHostMethods>;
 export interface ConverterEnvironment {
   host: ConverterHost;
   readFile(path: string): Promise<Uint8Array>;
-  runConversion(params: ConversionParams, services: ConversionServices): Promise<void>;
+  runConversion(params: ConversionParams, services: ConversionServices): Promise<BookInspection>;
   openPdf(file: StoredFile): Promise<PDFDocumentProxy>;
   createCanvas(width: number, height: number): HTMLCanvasElement;
   /** Rejects when `bytes` is not a supported image. */

@@ -8,13 +8,10 @@ import { getPageCount, type EpubManifest } from '@/books/manifest';
 import { getBookPaths } from '@/books/storageLayout';
 import type { RpcHandlers } from '@/utils/rpc';
 
-import { writeCoverFiles } from './covers';
+import { writeCoverImage } from './covers';
 import { readJsonFile, type ConverterEnvironment } from './environment';
 import { writeJsonFile } from './output';
 import type { converterMethods } from './protocol';
-
-/** A smaller image is an ornament or a logo, not a cover. */
-const MIN_COVER_LENGTH = 100;
 
 type EpubHandlers = Pick<
   RpcHandlers<typeof converterMethods>,
@@ -32,16 +29,17 @@ export function createEpubHandlers(environment: ConverterEnvironment): EpubHandl
     };
   }
 
-  async function decodeCover(
+  async function writeCover(
     archive: ArchiveReader,
     publication: Publication,
-  ): Promise<HTMLImageElement | null> {
+    directory: string,
+  ): Promise<boolean> {
     for await (const file of iterateCoverCandidates(publication)) {
       const { path, mediaType } = createResourceReference(publication, file);
-      const image = await environment.decodeImage(await archive.readEntry(path), mediaType).catch(() => null);
-      if (image && Math.min(image.width, image.height) >= MIN_COVER_LENGTH) return image;
+      if (await writeCoverImage(environment, await archive.readEntry(path), mediaType, directory))
+        return true;
     }
-    return null;
+    return false;
   }
 
   return {
@@ -51,9 +49,8 @@ export function createEpubHandlers(environment: ConverterEnvironment): EpubHandl
     async inspectEpub({ bookId, coverDirectory }) {
       const archive = await openArchive(bookId);
       const publication = await openPublication(archive);
-      const cover = await decodeCover(archive, publication);
-      if (cover) await writeCoverFiles(environment, cover, coverDirectory);
-      return { ...publication.metadata, hasCover: cover !== null, pageCount: null, hasTextLayer: true };
+      const hasCover = await writeCover(archive, publication, coverDirectory);
+      return { ...publication.metadata, hasCover, pageCount: null, hasTextLayer: true };
     },
     async prepareEpub({ bookId }) {
       const publication = await openPublication(await openArchive(bookId));

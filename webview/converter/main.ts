@@ -5,7 +5,7 @@ import { readStoredFile } from '@/webview/shared/files';
 
 import { createConverterHandlers } from './handlers';
 import { converterHostMethods, converterMethods } from './protocol';
-import { runConversionInWorker } from './workerClient';
+import { startConversionWorker } from './workerClient';
 
 function decodeImage(bytes: Uint8Array, mediaType: string): Promise<HTMLImageElement> {
   const url = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mediaType }));
@@ -21,7 +21,7 @@ connectToHost(converterMethods, converterHostMethods, (host) =>
   createConverterHandlers({
     host,
     decodeImage,
-    runConversion: runConversionInWorker,
+    runConversion: startConversionWorker(),
     readFile: async (path) => new Uint8Array(await readStoredFile(path, 'arraybuffer')),
     openPdf: async (file) => (await import('@/webview/shared/openPdf')).openPdf(file, host),
     createCanvas: (width, height) => Object.assign(document.createElement('canvas'), { width, height }),

@@ -38,11 +38,12 @@ export const converterMethods = {
       /** For a ZIP, a JSON file that lists its entries. */
       entriesPath: storagePathSchema.optional(),
       outputPath: stagingPath,
+      coverDirectory: stagingPath,
       fileName: z.string(),
       identifier: z.string(),
       encoding: textEncoding.optional(),
     }),
-    result: z.void(),
+    result: inspectionSchema,
   },
   previewEncodings: {
     params: storagePathSchema,

@@ -7,6 +7,7 @@ import { NoteCollector } from '@/books/formats/notes';
 import { mapEntriesToImages, parseXmlEntry, readTextEntry, type BookSource } from '@/books/formats/source';
 import { normalizeLanguageTag, normalizeMetadataValue } from '@/books/metadata';
 import type { BookDocument } from '@/books/writer/document';
+import { decodeMarkup } from '@/books/xml/decodeMarkup';
 import {
   getPlainText,
   isElement,
@@ -22,6 +23,10 @@ import { createStyleMap, nameAlignedParagraphs } from './styleMap';
 
 const TEXT_PART_PATH =
   /\.rels$|^\[Content_Types\]\.xml$|^word\/(document|styles|numbering|footnotes|endnotes|comments)\d*\.xml$/;
+/** Print layout and editing history. They are most of the markup, and mammoth would parse and then ignore them. */
+const LAYOUT_MARKUP =
+  /<w:(?:spacing|ind|bidi|lang|rFonts|sz|szCs|color|kern|widowControl|proofErr|noProof|lastRenderedPageBreak|lsdException|bookmarkEnd|jc w:val="(?:left|start|both)")(?: [^<>]*)?\/>| (?:w:rsid\w*|xml:space)="\w*"/g;
+const EMPTY_PROPERTIES = /<w:rPr(?:\/|><\/w:rPr)>/g;
 const NOTE_ID = /^(foot|end)note--?\d+$/;
 const BACKLINK_HREF = /^#(foot|end)note-ref-/;
 
@@ -34,9 +39,11 @@ async function createTextOnlyPackage(source: BookSource): Promise<Uint8Array> {
     source.entries.map(async (entry) => {
       if (!TEXT_PART_PATH.test(entry.path))
         return [entry.path, new TextEncoder().encode(entry.path)] as const;
-      const bytes = await readTextEntry(source, entry);
-      assertXmlDepth(new TextDecoder().decode(bytes));
-      return [entry.path, bytes] as const;
+      const xml = decodeMarkup(await readTextEntry(source, entry))
+        .replace(LAYOUT_MARKUP, '')
+        .replace(EMPTY_PROPERTIES, '');
+      assertXmlDepth(xml);
+      return [entry.path, new TextEncoder().encode(xml)] as const;
     }),
   );
   return zipSync(Object.fromEntries(parts), { level: 0 });

@@ -6,6 +6,8 @@ import { assertWithinLimit, MAX_IN_MEMORY_FILE_BYTES, MAX_TEXT_BYTES } from '@/b
 import { getAdapter } from '@/services/device';
 import { converter } from '@/services/pages/converter';
 import { getErrorMessage, isStorageFullError } from '@/utils/codedError';
+import { getParentPath } from '@/utils/paths';
+import type { BookInspection } from '@/webview/converter/protocol';
 import type { StoredFile } from '@/webview/shared/protocol';
 
 interface ConversionRequest {
@@ -13,7 +15,7 @@ interface ConversionRequest {
   readonly sourceFile: StoredFile;
   /** Null unless `sourceFile` is a ZIP. */
   readonly entries: readonly ArchiveEntry[] | null;
-  /** A path in a staging directory. */
+  /** A path in a staging directory. The cover files are written beside it. */
   readonly outputPath: string;
   /** The title of a book that declares none is derived from this. */
   readonly fileName: string;
@@ -31,8 +33,12 @@ export async function convertFile({
   entries,
   contentHash,
   ...options
-}: ConversionRequest): Promise<void> {
-  const params = { ...options, identifier: `urn:sha256:${contentHash}` };
+}: ConversionRequest): Promise<BookInspection> {
+  const params = {
+    ...options,
+    coverDirectory: getParentPath(options.outputPath),
+    identifier: `urn:sha256:${contentHash}`,
+  };
   if (!entries) {
     const maxBytes = options.format === 'txt' ? MAX_TEXT_BYTES : MAX_IN_MEMORY_FILE_BYTES;
     assertWithinLimit('fileTooLarge', sourceFile.size, maxBytes);
@@ -44,6 +50,7 @@ export async function convertFile({
   const entriesPath = `${temporaryDirectory}/entries.json`;
   await getAdapter('archives').extractEntries(sourceFile.path, sourcePath).catch(rethrowExtractionError);
   await files.writeFile(entriesPath, JSON.stringify(entries));
-  await converter.convertToEpub({ ...params, sourcePath, entriesPath });
+  const inspection = await converter.convertToEpub({ ...params, sourcePath, entriesPath });
   await files.deletePath(temporaryDirectory);
+  return inspection;
 }

@@ -50,14 +50,21 @@ export async function stageBook({
     const inspection = await converter.inspectPdf({ file: sourceFile, coverDirectory: stagingDirectory });
     return { ...inspection, originalFormat: format, keptSourceName: 'book.pdf' };
   }
-
-  const epubPath = format === 'epub' ? sourceFile.path : `${stagingDirectory}/book.epub`;
-  if (format !== 'epub') await convertFile({ ...source, format, entries, outputPath: epubPath });
-  await ensureArchiveExtracted(bookId, epubPath).catch(rethrowExtractionError);
-  if (format === 'epub') await converter.checkEpubLimits({ bookId });
+  if (format === 'epub') {
+    await ensureArchiveExtracted(bookId, sourceFile.path).catch(rethrowExtractionError);
+    await converter.checkEpubLimits({ bookId });
+    const inspection = await converter.inspectEpub({ bookId, coverDirectory: stagingDirectory });
+    return { ...inspection, originalFormat: format, keptSourceName: 'book.epub' };
+  }
+  const inspection = await convertFile({
+    ...source,
+    format,
+    entries,
+    outputPath: `${stagingDirectory}/book.epub`,
+  });
   return {
-    ...(await converter.inspectEpub({ bookId, coverDirectory: stagingDirectory })),
+    ...inspection,
     originalFormat: format,
-    keptSourceName: format === 'epub' ? 'book.epub' : format === 'txt' ? TEXT_SOURCE_FILE_NAME : null,
+    keptSourceName: format === 'txt' ? TEXT_SOURCE_FILE_NAME : null,
   };
 }

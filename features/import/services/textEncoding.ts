@@ -60,7 +60,7 @@ export function changeTextEncoding(book: Book, encoding: TextEncoding): Promise<
   const paths = getTextPaths(book);
   return runJournaled(book.id, async (stagingDirectory) => {
     const outputPath = `${stagingDirectory}/book.epub`;
-    await convertFile({
+    const { language } = await convertFile({
       format: 'txt',
       sourceFile: { path: paths.source, size: book.fileSize },
       entries: null,
@@ -71,7 +71,6 @@ export function changeTextEncoding(book: Book, encoding: TextEncoding): Promise<
     });
     await replaceEpub(book, outputPath);
     await getAdapter('files').writeFile(paths.chosenEncoding, encoding);
-    const { language } = await converter.inspectEpub({ bookId: book.id, coverDirectory: stagingDirectory });
     await updateBook(book.id, {
       language,
       location: await migrateLocation(book),
