@@ -40,8 +40,9 @@ function listTitles() {
 async function importAndCancel() {
   const { convertToEpub } = converter;
   vi.spyOn(converter, 'convertToEpub').mockImplementation(async (params) => {
-    await convertToEpub(params);
+    const inspection = await convertToEpub(params);
     if (params.fileName === 'Two.txt') cancelImports();
+    return inspection;
   });
   await enqueueImports(await Promise.all(['One', 'Two', 'Three'].map(createRequest)));
 }
