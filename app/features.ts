@@ -1,4 +1,5 @@
 import { annotationsFeature } from '@/features/annotations';
+import { backupFeature } from '@/features/backup';
 import { discoverFeature } from '@/features/discover';
 import { habitsFeature } from '@/features/habits';
 import { importFeature } from '@/features/import';
@@ -20,6 +21,7 @@ export const features: readonly FeatureDescriptor[] = [
   annotationsFeature,
   searchFeature,
   listenFeature,
+  backupFeature,
   importFeature,
   translateFeature,
 ];

@@ -7,6 +7,8 @@ export const TRANSLATIONS_ROOT = 'translations';
 export const STAGING_ROOT = 'staging';
 /** Copies of the files in the import queue. Unlike staged files, they survive a restart. */
 export const INBOX_ROOT = 'inbox';
+/** An extracted backup. It survives a restart, because a committed restore moves its files from here. */
+export const RESTORE_ROOT = 'restore';
 export const CACHE_ROOT = 'cache';
 export const RUNTIME_ROOT = 'runtime';
 export const DOWNLOADS_ROOT = 'downloads';
@@ -21,6 +23,7 @@ export const DERIVED_DATA_ROOTS = [
   INBOX_ROOT,
   DOWNLOADS_ROOT,
   MODELS_ROOT,
+  RESTORE_ROOT,
   RUNTIME_ROOT,
   STAGING_ROOT,
 ];

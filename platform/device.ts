@@ -6,6 +6,8 @@ import { audio } from './audio';
 import { backButton } from './backButton';
 import { brightness } from './brightness';
 import { downloader } from './downloader';
+import { archiveWriter } from './archiveWriter';
+import { cloudBackup } from './cloudBackup';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -37,6 +39,8 @@ export function createPhoneDevice(): Device {
     backButton,
     brightness,
     downloader,
+    archiveWriter,
+    cloudBackup,
     filePicker,
     files,
     haptics,

@@ -1,6 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Sqlite } from '@/services/device/sqlite';
+import { DATABASE_FILE_SUFFIXES, type Sqlite } from '@/services/device/sqlite';
+import { encodePath } from '@/utils/paths';
 
 export const sqlite: Sqlite = {
   async openConnection(fileName) {
@@ -11,5 +13,12 @@ export const sqlite: Sqlite = {
       queryRows: (sql, params = []) => database.getAllAsync(sql, params),
       closeConnection: () => database.closeAsync(),
     };
+  },
+  // A stale write-ahead log would be replayed into the next database of the same name.
+  async deleteDatabase(fileName) {
+    for (const suffix of DATABASE_FILE_SUFFIXES) {
+      const file = new File(`file://${encodePath(`${defaultDatabaseDirectory}/${fileName}${suffix}`)}`);
+      if (file.exists) file.delete();
+    }
   },
 };

@@ -1,6 +1,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentType } from 'react';
 
+import type { BackupRecordType } from '@/services/backup/recordType';
 import type { TranslationKey } from '@/services/i18n';
 import type { LibraryExtensionPoints } from '@/services/library/extensionPoints';
 import type { StackParamList, TabParamList } from '@/services/navigation';
@@ -44,6 +45,8 @@ export interface FeatureDescriptor extends LibraryExtensionPoints {
   readerDockedBars?: ComponentType[];
   /** Buttons of the toolbar that appears for selected text. */
   selectionActions?: SelectionAction[];
+  /** The feature's user data that a backup holds. */
+  backupRecordTypes?: BackupRecordType[];
   /** Run once, after the first screen is displayed. */
   startupTasks?: (() => void | Promise<void>)[];
 }

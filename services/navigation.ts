@@ -9,6 +9,7 @@ export type TabParamList = {
 
 /** Every stack route. A feature navigates to another feature's screen by name, without importing it. */
 export type StackParamList = {
+  Backup: undefined;
   Reader: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Voices: undefined;

@@ -21,6 +21,8 @@ export const appSettingsSchema = z.object({
   reminderTime: timeOfDaySchema.nullable().catch(null),
   /** The value that `reminderTime` gets when the reminder is turned on. */
   lastReminderTime: timeOfDaySchema.catch('19:00'),
+  /** Set only after the cloud drive has confirmed a save. */
+  lastCloudBackupAt: z.int().nullable().catch(null),
   streakAlerts: z.boolean().catch(false),
   /** The target language that was selected last. */
   translationLanguage: z.string().nullable().catch(null),

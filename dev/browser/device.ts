@@ -13,6 +13,8 @@ import type { Device } from '@/services/device';
 
 import { appIcon } from './appIcon';
 import { createBackButton } from './backButton';
+import { archiveWriter } from './archiveWriter';
+import { cloudBackup } from './cloudBackup';
 import { filePicker } from './filePicker';
 import { IframeWebView } from './IframeWebView';
 import { incomingFiles } from './incomingFiles';
@@ -33,6 +35,8 @@ export function createBrowserDevice(): Device {
     backButton: createBackButton(),
     brightness,
     downloader: fetchDownloader,
+    archiveWriter,
+    cloudBackup,
     filePicker,
     haptics,
     imagePicker,

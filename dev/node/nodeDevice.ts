@@ -6,6 +6,7 @@ import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { createZipArchives } from '@/dev/shared/zipArchives';
 import { installAdapters } from '@/services/device';
 
+import { createNodeArchiveWriter } from './nodeArchiveWriter';
 import { connectNodeConverter } from './nodeConverter';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeInference } from './nodeInference';
@@ -20,6 +21,7 @@ export function installNodeAdapters(rootDirectory: string): void {
     files,
     analytics: null,
     archives: createZipArchives(files, (storagePath) => openAsBlob(path.join(rootDirectory, storagePath))),
+    archiveWriter: createNodeArchiveWriter(rootDirectory),
     sqlite: createNodeSqlite(path.join(rootDirectory, 'SQLite')),
     downloader: fetchDownloader,
     inference: createNodeInference(files),

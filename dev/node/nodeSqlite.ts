@@ -1,9 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import sqlite from 'node-sqlite3-wasm';
 
-import type { Sqlite, SqlValue } from '@/services/device/sqlite';
+import { DATABASE_FILE_SUFFIXES, type Sqlite, type SqlValue } from '@/services/device/sqlite';
 
 export function createNodeSqlite(databaseDirectory: string): Sqlite {
   return {
@@ -17,6 +17,10 @@ export function createNodeSqlite(databaseDirectory: string): Sqlite {
         queryRows: async <Row>(sql: string, params?: SqlValue[]) => database.all(sql, params) as Row[],
         closeConnection: async () => database.close(),
       };
+    },
+    async deleteDatabase(fileName) {
+      for (const suffix of DATABASE_FILE_SUFFIXES)
+        rmSync(path.join(databaseDirectory, fileName + suffix), { force: true });
     },
   };
 }

@@ -7,14 +7,13 @@ import { StreakTile, TodayGoalTile } from './components/LibraryTiles';
 import { RemindersGroup } from './components/RemindersGroup';
 import { StatsScreen } from './screens/StatsScreen';
 import { synchronizeActivityIcon } from './services/activityIcon';
+import { historyRecordTypes } from './services/backupRecords';
 import { isAppBusy } from './services/busyState';
 import { continueReading } from './services/continueReading';
 import { watchDailyGoal } from './services/goal';
 import { synchronizeReminders } from './services/reminders';
 import { trackListening, trackReading } from './services/tracking';
 import { loadReadingHistory } from './store';
-
-export { loadReadingHistory };
 
 export const habitsFeature: FeatureDescriptor = {
   tabs: [
@@ -30,6 +29,7 @@ export const habitsFeature: FeatureDescriptor = {
   libraryTiles: [StreakTile, TodayGoalTile],
   bookDetailsSections: [BookTimeSection],
   settingsGroups: [{ order: 50, Group: RemindersGroup }],
+  backupRecordTypes: historyRecordTypes,
   startupTasks: [
     loadReadingHistory,
     trackReading,

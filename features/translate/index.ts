@@ -8,6 +8,7 @@ import { openSelectionSheet, SelectionSheet } from './components/SelectionSheet'
 import { TranslationSettings } from './components/TranslationSettings';
 import { ViewModeBar } from './components/ViewModeBar';
 import { TranslateScreen } from './screens/TranslateScreen';
+import { translationRecordType } from './services/backupRecords';
 import { deleteBookTranslations } from './services/deletion';
 import { resumeInterruptedJobs } from './services/jobs';
 import { loadInstalledPacks, PACKS_ROOT } from './services/packs';
@@ -48,6 +49,7 @@ export const translateFeature: FeatureDescriptor = {
       openManager: () => navigation.navigate('Translate'),
     },
   ],
+  backupRecordTypes: [translationRecordType],
   bookCleanupTasks: [deleteBookTranslations],
   startupTasks: [startTranslationServices],
 };

@@ -20,6 +20,10 @@ const parsedFiles = new LRUCache<string, object>({ maxSize: MAX_CACHED_LENGTH })
 const runFileRead = createSingleFlight<object>();
 const runEpubPreparation = createSingleFlight<void>();
 
+export function clearParsedFiles(): void {
+  parsedFiles.clear();
+}
+
 function getPdfParams(book: Book) {
   return { bookId: book.id, file: { path: book.filePath, size: book.fileSize } };
 }

@@ -18,9 +18,14 @@ export interface Database extends SqlExecutor {
 /** Opens `fileName` behind a serial queue, so that no query joins another caller's transaction. */
 export async function openDatabase(fileName: string): Promise<Database> {
   const connection = await getAdapter('sqlite').openConnection(fileName);
-  await connection.executeScript(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000;',
-  );
+  try {
+    await connection.executeScript(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000;',
+    );
+  } catch (error) {
+    await connection.closeConnection();
+    throw error;
+  }
   const enqueueTask = pLimit(1);
 
   const executor: SqlExecutor = {

@@ -1,7 +1,15 @@
+import { getAdapter } from '@/services/device';
 import { CodedError } from '@/utils/codedError';
 
 import { openDatabase, type Database } from './connection';
 import { migrations } from './migrations';
+import {
+  createSnapshot,
+  DAMAGED_DATABASE_CODE,
+  findLatestSnapshot,
+  restoreSnapshot,
+  type Snapshot,
+} from './snapshots';
 
 export type { Database, SqlExecutor } from './connection';
 export { insertRow, updateRow } from './rows';
@@ -16,6 +24,10 @@ async function applyMigrations(database: Database): Promise<void> {
   if (schemaVersion > migrations.length) {
     throw new CodedError('newerDatabase', `Schema version ${schemaVersion} exceeds ${migrations.length}`);
   }
+  if (schemaVersion === 0 && (await findLatestSnapshot())) {
+    throw new CodedError(DAMAGED_DATABASE_CODE, 'The database is empty although a snapshot exists');
+  }
+  if (schemaVersion > 0 && schemaVersion < migrations.length) await createSnapshot(database);
   for (const [index, sql] of migrations.entries()) {
     if (index < schemaVersion) continue;
     await database.runTransaction((transaction) =>
@@ -33,6 +45,13 @@ export async function closeLibraryDatabase(): Promise<void> {
   const database = libraryDatabase;
   libraryDatabase = null;
   await database?.closeDatabase();
+}
+
+/** Replaces the library database with `snapshot`, or deletes it. Call `openLibraryDatabase` afterwards. */
+export async function replaceLibraryDatabase(snapshot: Snapshot | null): Promise<void> {
+  await closeLibraryDatabase();
+  if (snapshot) await restoreSnapshot(snapshot, LIBRARY_FILE_NAME);
+  else await getAdapter('sqlite').deleteDatabase(LIBRARY_FILE_NAME);
 }
 
 export function getDatabase(): Database {

@@ -4,6 +4,7 @@ import type { Analytics } from './analytics';
 import type { AppIcon } from './appIcon';
 import type { Archives } from './archives';
 import type { AudioOutput, SystemSpeech } from './audio';
+import type { ArchiveWriter, CloudBackup } from './backup';
 import type { FileStore } from './files';
 import type { ImagePicker } from './imagePicker';
 import type { IncomingFiles } from './incomingFiles';
@@ -25,8 +26,10 @@ export interface Device {
   appIcon: AppIcon;
   archives: Archives;
   audio: AudioOutput;
+  archiveWriter: ArchiveWriter;
   backButton: BackButton;
   brightness: Brightness;
+  cloudBackup: CloudBackup;
   downloader: Downloader;
   filePicker: FilePicker;
   files: FileStore;

@@ -1,5 +1,8 @@
 export type SqlValue = string | number | null;
 
+/** A database consists of its file name followed by each of these suffixes. */
+export const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
 export interface SqlConnection {
   /** Executes one or more statements that take no parameters. */
   executeScript(sql: string): Promise<void>;
@@ -11,4 +14,6 @@ export interface SqlConnection {
 export interface Sqlite {
   /** Opens or creates the database `fileName`. */
   openConnection(fileName: string): Promise<SqlConnection>;
+  /** Deletes a closed database and its write-ahead log. A missing database is not an error. */
+  deleteDatabase(fileName: string): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { getDatabase, insertRow, updateRow } from '@/services/database';
+import { getDatabase, insertRow, updateRow, type SqlExecutor } from '@/services/database';
 
 export const bookSchema = z.object({
   id: z.uuid(),
@@ -38,14 +38,21 @@ type BookRow = Omit<Book, 'hasTextLayer' | 'isDrmFree'> & { hasTextLayer: number
 /** An in-memory copy of the `books` table, updated after each committed write. */
 export const useBookStore = create<{ books: readonly Book[] }>(() => ({ books: [] }));
 
-export async function loadBooks(): Promise<void> {
-  const rows = await getDatabase().queryRows<BookRow>('SELECT * FROM books');
-  const books = rows.map((row) => ({
+export async function queryBooks(executor: SqlExecutor): Promise<Book[]> {
+  const rows = await executor.queryRows<BookRow>('SELECT * FROM books');
+  return rows.map((row) => ({
     ...row,
     hasTextLayer: row.hasTextLayer === 1,
     isDrmFree: row.isDrmFree === 1,
   }));
-  useBookStore.setState({ books });
+}
+
+export async function loadBooks(): Promise<void> {
+  useBookStore.setState({ books: await queryBooks(getDatabase()) });
+}
+
+export function unloadBooks(): void {
+  useBookStore.setState({ books: [] });
 }
 
 export function findBook(bookId: string): Book | undefined {

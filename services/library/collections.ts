@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { trackEvent } from '@/services/analytics';
-import { getDatabase, insertRow, updateRow } from '@/services/database';
+import { getDatabase, insertRow, updateRow, type SqlExecutor } from '@/services/database';
 import { getAdapter } from '@/services/device';
 import { CodedError } from '@/utils/codedError';
 import { collapseWhitespace } from '@/utils/strings';
@@ -28,13 +28,16 @@ export type CollectionDraft = Pick<Collection, 'kind' | 'name'> & { id?: string 
 /** An in-memory copy of both collection tables, reloaded after each committed write. */
 export const useCollectionStore = create<{ collections: readonly Collection[] }>(() => ({ collections: [] }));
 
-export async function loadCollections(): Promise<void> {
-  const rows = await getDatabase().queryRows<Omit<Collection, 'bookIds'> & { bookIds: string }>(
+export async function queryCollections(executor: SqlExecutor): Promise<Collection[]> {
+  const rows = await executor.queryRows<Omit<Collection, 'bookIds'> & { bookIds: string }>(
     `SELECT *, (SELECT json_group_array(bookId) FROM bookCollections WHERE collectionId = id) AS bookIds
      FROM collections`,
   );
-  const collections = rows.map((row) => ({ ...row, bookIds: new Set<string>(JSON.parse(row.bookIds)) }));
-  useCollectionStore.setState({ collections });
+  return rows.map((row) => ({ ...row, bookIds: new Set<string>(JSON.parse(row.bookIds)) }));
+}
+
+export async function loadCollections(): Promise<void> {
+  useCollectionStore.setState({ collections: await queryCollections(getDatabase()) });
 }
 
 /** Returns the name to store, and the key that must be unique within a kind. */
@@ -79,11 +82,19 @@ export async function deleteCollection(collectionId: string): Promise<void> {
   await loadCollections();
 }
 
-export async function addBooksToCollection(collectionId: string, bookIds: readonly string[]): Promise<void> {
-  await getDatabase().runStatement(
+export function insertMemberships(
+  executor: SqlExecutor,
+  collectionId: string,
+  bookIds: readonly string[],
+): Promise<void> {
+  return executor.runStatement(
     'INSERT OR IGNORE INTO bookCollections (collectionId, bookId) SELECT ?, value FROM json_each(?)',
     [collectionId, JSON.stringify(bookIds)],
   );
+}
+
+export async function addBooksToCollection(collectionId: string, bookIds: readonly string[]): Promise<void> {
+  await insertMemberships(getDatabase(), collectionId, bookIds);
   await loadCollections();
 }
 

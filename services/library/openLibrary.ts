@@ -1,3 +1,4 @@
+import { finishFileOperations } from '@/services/backup/fileOperations';
 import { openLibraryDatabase } from '@/services/database';
 import { loadInterruptedDownloads } from '@/services/downloads';
 import { loadReadingPrefs } from '@/services/reading/readingPrefs';
@@ -15,7 +16,7 @@ export async function openLibrary(): Promise<void> {
     loadReadingPrefs(),
     loadBooks(),
     loadCollections(),
-    cleanUpStorage(),
+    finishFileOperations().then(cleanUpStorage),
     loadInterruptedDownloads(),
   ]);
 }

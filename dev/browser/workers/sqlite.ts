@@ -1,7 +1,7 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { expose, proxy } from 'comlink';
 
-import type { SqlConnection, SqlValue } from '@/services/device/sqlite';
+import { DATABASE_FILE_SUFFIXES, type SqlConnection, type SqlValue } from '@/services/device/sqlite';
 
 /** Each database needs slots for its file, its write-ahead log and a journal. */
 const POOL_CAPACITY = 24;
@@ -21,6 +21,10 @@ const sqliteApi = {
         database.selectObjects(sql, params?.length ? params : undefined) as Row[],
       closeConnection: async () => database.close(),
     });
+  },
+  async deleteDatabase(fileName: string): Promise<void> {
+    const pool = await poolPromise;
+    for (const suffix of DATABASE_FILE_SUFFIXES) pool.unlink(`/${fileName}${suffix}`);
   },
 };
 

@@ -30,29 +30,35 @@ export type AnnotationColor = Annotation['colour'];
 export type AnnotationChanges = Partial<
   Pick<Annotation, 'type' | 'colour' | 'noteText' | 'draftText' | 'updatedAt'>
 >;
-type AnnotationRow = Omit<Annotation, 'quote' | 'pageRects'> & { quote: string | null; pageRects: string };
+export type AnnotationRow = Omit<Annotation, 'quote' | 'pageRects'> & {
+  quote: string | null;
+  pageRects: string;
+};
+
+export function convertRowToAnnotation(row: AnnotationRow): Annotation {
+  return {
+    ...row,
+    quote: row.quote === null ? null : JSON.parse(row.quote),
+    pageRects: JSON.parse(row.pageRects),
+  };
+}
+
+export function convertAnnotationToRow({ quote, pageRects, ...fields }: Annotation): AnnotationRow {
+  return { ...fields, quote: quote && JSON.stringify(quote), pageRects: JSON.stringify(pageRects) };
+}
 
 export async function listAnnotations(bookId: string): Promise<Annotation[]> {
   const rows = await getDatabase().queryRows<AnnotationRow>(
     'SELECT * FROM annotations WHERE bookId = ? ORDER BY createdAt',
     [bookId],
   );
-  return rows.map((row) => ({
-    ...row,
-    quote: row.quote === null ? null : JSON.parse(row.quote),
-    pageRects: JSON.parse(row.pageRects),
-  }));
+  return rows.map(convertRowToAnnotation);
 }
 
 /** Inserts `annotation` and removes the record of its deletion, if any. */
 export async function insertAnnotationRow(transaction: SqlExecutor, annotation: Annotation): Promise<void> {
-  const { id, quote, pageRects } = annotation;
-  await transaction.runStatement('DELETE FROM deletedAnnotations WHERE id = ?', [id]);
-  await insertRow<AnnotationRow>(transaction, 'annotations', {
-    ...annotation,
-    quote: quote && JSON.stringify(quote),
-    pageRects: JSON.stringify(pageRects),
-  });
+  await transaction.runStatement('DELETE FROM deletedAnnotations WHERE id = ?', [annotation.id]);
+  await insertRow(transaction, 'annotations', convertAnnotationToRow(annotation));
 }
 
 export function updateAnnotationRow(id: string, changes: AnnotationChanges): Promise<void> {

@@ -51,6 +51,10 @@ export async function loadTranslations(): Promise<void> {
   useTranslationStore.setState({ translations });
 }
 
+export function getOutputPath({ id, bookId }: Pick<Translation, 'id' | 'bookId'>): string {
+  return `${TRANSLATIONS_ROOT}/${bookId}/${id}`;
+}
+
 export async function insertTranslation(
   bookId: string,
   sourceLanguage: string,
@@ -64,7 +68,7 @@ export async function insertTranslation(
     targetLanguage,
     state: 'queued',
     progress: 0,
-    outputPath: `${TRANSLATIONS_ROOT}/${bookId}/${id}`,
+    outputPath: getOutputPath({ id, bookId }),
     sizeBytes: 0,
     viewMode: null,
     updatedAt: Date.now(),

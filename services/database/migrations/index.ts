@@ -1,4 +1,5 @@
 import { annotationsMigration } from './annotations';
+import { backupMigration } from './backup';
 import { booksMigration } from './books';
 import { libraryMigration } from './library';
 import { pendingImportsMigration } from './pendingImports';
@@ -16,4 +17,5 @@ export const migrations: readonly string[] = [
   pendingImportsMigration,
   habitsMigration,
   translationsMigration,
+  backupMigration,
 ];

@@ -1,6 +1,7 @@
 // Each library's JavaScript runs unchanged. Only its native module is replaced.
 import { blobUtilModule } from './blobUtilModule';
 import { contentMetadataModule } from './contentMetadataModule';
+import { documentSaverModule } from './documentSaverModule';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import * as mediaModules from './mediaModules';
@@ -46,6 +47,7 @@ installTurboModules({
   ...habitModules.pickerModules,
   ReactNativeBlobUtil: blobUtilModule,
   RNCWebViewModule: systemModules.webViewModule,
+  RNDocumentPicker: documentSaverModule,
   RNZipArchive: zipArchiveModule,
 });
 

@@ -24,6 +24,17 @@ export const zipArchiveModule = {
       isEncrypted: false,
     }));
   },
+  async zipFiles(sourceDirectories, archivePath) {
+    const zip = new (jest.requireActual('jszip'))();
+    for (const directory of sourceDirectories) {
+      for (const entryPath of fs.readdirSync(directory, { recursive: true })) {
+        const filePath = path.join(directory, entryPath);
+        if (fs.statSync(filePath).isFile()) zip.file(entryPath, fs.readFileSync(filePath));
+      }
+    }
+    fs.writeFileSync(archivePath, await zip.generateAsync({ type: 'nodebuffer' }));
+    return archivePath;
+  },
   async unzip(archivePath, outputDirectory, _charset, selectedPaths) {
     const entries = (await readEntries(archivePath)).filter(
       ({ entryPath, isDirectory }) => !isDirectory && (selectedPaths?.includes(entryPath) ?? true),
