@@ -44,6 +44,8 @@ export interface Publication {
   readonly obfuscatedFonts: ReadonlyMap<ContainerFile, FontObfuscation>;
 }
 
+const LATIN_THEN_RIGHT_TO_LEFT = /^\P{L}*[a-z].*[\u0590-\u08FF]/iu;
+const RIGHT_TO_LEFT_MARK = '\u200F';
 const CONTENT_DOCUMENT_TYPE = /html|svg/;
 
 /** Follows the fallback chain of `item` to the first item whose media type matches `supportedType`. */
@@ -68,14 +70,23 @@ function getMetaProperty(packageDocument: XmlElement, property: string): string 
 
 function readMetadata(packageDocument: XmlElement): BookMetadata {
   const [metadata] = findElements(packageDocument, 'metadata');
-  const readValue = (name: string) =>
-    findElements(metadata, name)
-      .map(getTextContent)
-      .find((text) => text.trim() !== '');
+  const findEntry = (name: string) =>
+    findElements(metadata, name).find((element) => getTextContent(element).trim() !== '');
+
+  /** Displayed text takes the direction of its first letter, which a leading mark overrides. */
+  function readDisplayedText(name: string): string | null {
+    const entry = findEntry(name);
+    const text = normalizeMetadataValue(getTextContent(entry));
+    const direction = entry?.attributes.dir ?? findElements(packageDocument, 'package')[0]?.attributes.dir;
+    return text && direction === 'rtl' && LATIN_THEN_RIGHT_TO_LEFT.test(text)
+      ? RIGHT_TO_LEFT_MARK + text
+      : text;
+  }
+
   return {
-    title: normalizeMetadataValue(readValue('title')),
-    author: normalizeMetadataValue(readValue('creator')),
-    language: normalizeLanguageTag(readValue('language')),
+    title: readDisplayedText('title'),
+    author: readDisplayedText('creator'),
+    language: normalizeLanguageTag(getTextContent(findEntry('language'))),
   };
 }
 
@@ -97,12 +108,22 @@ function readItems(
   });
 }
 
+function readPageSpread(properties: string): PageSpread | null {
+  if (properties.includes('rendition:spread-none')) return 'center';
+  return (/page-spread-(left|right|center)/.exec(properties)?.[1] as PageSpread | undefined) ?? null;
+}
+
 function readSpine(packageDocument: XmlElement, itemsById: Publication['itemsById']) {
   const isFixedByDefault = getMetaProperty(packageDocument, 'rendition:layout') === 'pre-paginated';
+  const fallbackIds = new Map(
+    findElements(packageDocument, 'item').map(({ attributes }) => [attributes.id, attributes.fallback]),
+  );
   const spine: SpineItem[] = [];
   const spineIndexesByFile = new Map<ContainerFile, number>();
   for (const [spineIndex, { attributes }] of findElements(packageDocument, 'itemref').entries()) {
-    const declaredItem = itemsById.get(attributes.idref ?? '');
+    // An item whose file is missing from the archive is replaced by its fallback.
+    const declaredItem =
+      itemsById.get(attributes.idref ?? '') ?? itemsById.get(fallbackIds.get(attributes.idref) ?? '');
     if (!declaredItem) continue;
     const item = resolveFallback(itemsById, declaredItem, CONTENT_DOCUMENT_TYPE);
     const properties = attributes.properties ?? '';
@@ -113,7 +134,7 @@ function readSpine(packageDocument: XmlElement, itemsById: Publication['itemsByI
       isFixedLayout: isFixedByDefault
         ? !properties.includes('layout-reflowable')
         : properties.includes('layout-pre-paginated'),
-      pageSpread: (/page-spread-(left|right|center)/.exec(properties)?.[1] as PageSpread | undefined) ?? null,
+      pageSpread: readPageSpread(properties),
     });
     for (const { file } of [declaredItem, item]) {
       if (!spineIndexesByFile.has(file)) spineIndexesByFile.set(file, spineIndex);

@@ -76,6 +76,7 @@ body {
 
 .pdf-image,
 .pdf-page canvas,
+.pdf-photograph,
 .pdf-link {
   position: absolute;
 }
@@ -89,6 +90,13 @@ body {
   filter: invert(1) hue-rotate(180deg);
   mix-blend-mode: screen;
   opacity: 0.86;
+}
+
+/* Applied before the filter of the page, which it cancels. */
+[data-recolor='invert'] .pdf-photograph {
+  z-index: 1;
+  -webkit-backdrop-filter: invert(1) hue-rotate(180deg);
+  backdrop-filter: invert(1) hue-rotate(180deg);
 }
 
 [data-recolor='tint'] > .pdf-image {

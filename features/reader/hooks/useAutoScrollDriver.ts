@@ -17,7 +17,10 @@ function sendAutoScroll(autoScroll: AutoScroll): void {
 
 /** While `isRunning`, scrolls the vertical layout or turns the pages of the paged layout. */
 export function useAutoScrollDriver(isRunning: boolean): void {
-  const { layout, autoScrollSpeed, fontSize } = useReadingPrefs();
+  const prefs = useReadingPrefs();
+  const { layout, autoScrollSpeed } = prefs;
+  const isPdf = useReaderSession(({ session }) => session?.book.format === 'pdf');
+  const pixelsPerSecond = layout === 'vertical' ? getPixelsPerSecond(prefs, isPdf) : 0;
   const report = useReaderSession(({ session }) => session?.report);
 
   useEffect(() => {
@@ -34,11 +37,9 @@ export function useAutoScrollDriver(isRunning: boolean): void {
 
   useEffect(() => {
     if (!isRunning) return;
-    sendAutoScroll({
-      pixelsPerSecond: layout === 'vertical' ? getPixelsPerSecond(autoScrollSpeed, fontSize) : 0,
-    });
+    sendAutoScroll({ pixelsPerSecond });
     return () => sendAutoScroll(null);
-  }, [isRunning, layout, autoScrollSpeed, fontSize]);
+  }, [isRunning, pixelsPerSecond]);
 
   useEffect(() => {
     if (!isRunning || !report) return;

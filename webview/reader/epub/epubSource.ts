@@ -1,4 +1,4 @@
-import type { EpubManifest } from '@/books/manifest';
+import type { EpubManifest, EpubSection } from '@/books/manifest';
 import { getItemAt } from '@/utils/arrays';
 
 import type { OpenBookParams } from '../protocol';
@@ -10,6 +10,12 @@ import { ReflowableView } from './reflowableView';
 import { SectionLoader, type LoadedSection } from './sectionLoader';
 
 const DEFAULT_ASPECT_RATIO = 2 / 3;
+/** A page this many times as wide as the narrowest one already shows two pages. */
+const DOUBLE_PAGE_FACTOR = 1.5;
+
+function getAspectRatio({ viewport }: EpubSection): number {
+  return viewport ? viewport.width / viewport.height : DEFAULT_ASPECT_RATIO;
+}
 
 export async function openEpubSource(
   { bookId, position }: OpenBookParams,
@@ -19,6 +25,8 @@ export async function openEpubSource(
   const loader = new SectionLoader(bookId);
   loader.prefetchSection(position.sectionIndex);
   const manifest = await readManifest<EpubManifest>(bookId);
+  const fixedSections = manifest.sections.filter(({ isFixedLayout }) => isFixedLayout);
+  const doublePageRatio = Math.max(Math.min(...fixedSections.map(getAspectRatio)) * DOUBLE_PAGE_FACTOR, 1);
 
   async function loadOrRestoreSection(sectionIndex: number): Promise<LoadedSection> {
     try {
@@ -33,13 +41,11 @@ export async function openEpubSource(
     sectionCount: manifest.sections.length,
     direction: manifest.direction,
     getSectionShape(sectionIndex) {
-      const { isFixedLayout, viewport, pageSpread, weight } = getItemAt(manifest.sections, sectionIndex);
-      if (!isFixedLayout) return { type: 'reflowable', characterCount: weight };
-      return {
-        type: 'fixed',
-        aspectRatio: viewport ? viewport.width / viewport.height : DEFAULT_ASPECT_RATIO,
-        pageSpread: manifest.allowsSpreads ? pageSpread : 'center',
-      };
+      const section = getItemAt(manifest.sections, sectionIndex);
+      if (!section.isFixedLayout) return { type: 'reflowable', characterCount: section.weight };
+      const aspectRatio = getAspectRatio(section);
+      const canPair = manifest.allowsSpreads && aspectRatio < doublePageRatio;
+      return { type: 'fixed', aspectRatio, pageSpread: canPair ? section.pageSpread : 'center' };
     },
     async createView(sectionIndex) {
       const { isFixedLayout, viewport, spineIndex } = getItemAt(manifest.sections, sectionIndex);

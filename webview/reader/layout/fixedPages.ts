@@ -26,7 +26,7 @@ export function findSpreadStarts(source: Omit<SectionSource, 'createView' | 'dis
   const [firstSide, secondSide] = source.direction === 'ltr' ? ['left', 'right'] : ['right', 'left'];
   function canTakeSide(sectionIndex: number, side: string): boolean {
     const shape = source.getSectionShape(sectionIndex);
-    if (shape.type !== 'fixed' || shape.aspectRatio > 1) return false;
+    if (shape.type !== 'fixed') return false;
     // As in print, the cover has no facing page.
     return (shape.pageSpread ?? (sectionIndex === 0 ? secondSide : side)) === side;
   }

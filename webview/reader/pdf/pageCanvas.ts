@@ -4,23 +4,10 @@ import {
   type RenderTask,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-/** A part of a page. All values are fractions of the page size. */
-export interface PageRegion {
-  readonly left: number;
-  readonly top: number;
-  readonly width: number;
-  readonly height: number;
-}
-
-export const WHOLE_PAGE: PageRegion = { left: 0, top: 0, width: 1, height: 1 };
-
-export function positionInPage({ style }: HTMLElement, region: PageRegion): void {
-  for (const [property, fraction] of Object.entries(region))
-    style.setProperty(property, `${fraction * 100}%`);
-}
+import { positionInPage, type PageRegion } from './pageRegion';
 
 /** A zero size frees the backing store immediately, which garbage collection does not. */
-export function releaseCanvas(canvas: HTMLCanvasElement | null): void {
+function releaseCanvas(canvas: HTMLCanvasElement | null): void {
   canvas?.remove();
   if (canvas) Object.assign(canvas, { width: 0, height: 0 });
 }

@@ -4,7 +4,8 @@ import { logError } from '@/utils/logging';
 import { clampNumber } from '@/utils/numbers';
 
 import { addScrollEndListener } from '../layout/stage';
-import { PageCanvas, WHOLE_PAGE, type PageRegion } from './pageCanvas';
+import { PageCanvas } from './pageCanvas';
+import { WHOLE_PAGE, type PageRegion } from './pageRegion';
 
 /** WebKit on iOS limits the total memory of all canvases, and several pages are rendered at a time. */
 const MAX_CANVAS_PIXELS = 5_000_000;

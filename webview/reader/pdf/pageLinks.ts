@@ -4,7 +4,7 @@ import { resolveDestination } from '@/books/pdf/pdfManifest';
 
 import { setElementTarget } from '../input/targets';
 import type { LinkTarget } from '../protocol';
-import { positionInPage, type PageRegion } from './pageCanvas';
+import { convertRectToRegion, positionInPage, type PageRegion } from './pageRegion';
 
 /** The fields of a pdf.js annotation that describe a link. */
 interface Annotation {
@@ -12,17 +12,6 @@ interface Annotation {
   rect: number[];
   url?: string;
   dest?: string | unknown[];
-}
-
-function convertRectToRegion(page: PDFPageProxy, rect: number[]): PageRegion {
-  const viewport = page.getViewport({ scale: 1 });
-  const [x1, y1, x2, y2] = viewport.convertToViewportRectangle(rect);
-  return {
-    left: Math.min(x1, x2) / viewport.width,
-    top: Math.min(y1, y2) / viewport.height,
-    width: Math.abs(x2 - x1) / viewport.width,
-    height: Math.abs(y2 - y1) / viewport.height,
-  };
 }
 
 function createLink(target: LinkTarget, label: string, region: PageRegion): HTMLElement {

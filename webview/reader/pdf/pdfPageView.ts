@@ -13,7 +13,7 @@ import {
   type RenderedSection,
 } from '../text/renderedSections';
 import type { SectionView, Size, ViewLayout } from '../types';
-import { getRecolorMode, isMostlyPaper } from './pageColors';
+import { PageColors } from './pageColors';
 import { PageImage } from './pageImage';
 import { createLinkElements } from './pageLinks';
 import { renderTextLayer, type PositionedRun } from './pageTextLayer';
@@ -26,16 +26,17 @@ export class PdfPageView implements SectionView {
   readonly pageCount = 1;
   size: Size = { width: 0, height: 0 };
   private readonly image: PageImage;
+  private readonly colors: PageColors;
   private runs: readonly PositionedRun[] = [];
   private textLength = 0;
   private renderedSection: RenderedSection | undefined;
-  private isPaper: boolean | undefined;
 
   constructor(
     private readonly pdf: PDFDocumentProxy,
     private readonly page: PDFPageProxy,
   ) {
     this.image = new PageImage(page);
+    this.colors = new PageColors(page, this.image);
     this.element.classList.add('pdf-page');
     this.element.append(this.image.element);
   }
@@ -51,7 +52,7 @@ export class PdfPageView implements SectionView {
     const rendering = this.image.renderAtScale(scale);
     if (this.renderedSection) rendering.catch((error: unknown) => logError('renderAtScale', error));
     else [this.renderedSection] = await Promise.all([this.addTextAndLinks(scale), rendering]);
-    this.element.dataset.recolor = getRecolorMode(layout.settings, () => this.detectPaper());
+    this.element.dataset.recolor = await this.colors.selectMode(layout.settings, this.textLength);
     publishSection(this.renderedSection);
   }
 
@@ -83,12 +84,6 @@ export class PdfPageView implements SectionView {
     this.image.disposeImage();
     this.element.remove();
     this.page.cleanup();
-  }
-
-  private detectPaper(): boolean {
-    const { canvas } = this.image.wholePage;
-    this.isPaper ??= canvas !== null && isMostlyPaper(canvas);
-    return this.isPaper;
   }
 
   private async addTextAndLinks(scale: number): Promise<RenderedSection> {

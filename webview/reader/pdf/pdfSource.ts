@@ -20,7 +20,7 @@ export async function openPdfSource(
   return {
     sectionCount: manifest.pageCount,
     direction: manifest.direction,
-    getSectionShape: () => ({ type: 'fixed', aspectRatio, pageSpread: null }),
+    getSectionShape: () => ({ type: 'fixed', aspectRatio, pageSpread: aspectRatio > 1 ? 'center' : null }),
     createView: async (sectionIndex) => new PdfPageView(pdf, await pdf.getPage(sectionIndex + 1)),
     disposeSource: () => void pdf.destroy(),
   };
