@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { listContributions } from '@/services/features';
 
 export function BarItems({ extensionPoint }: { extensionPoint: 'readerTopBarItems' | 'readerToolbarItems' }) {
@@ -11,5 +13,8 @@ export function ContributedViews({
 }: {
   extensionPoint: 'readerOverlays' | 'readerDockedBars';
 }) {
+  // Mounting in a later, interruptible render keeps these views from delaying the first page.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
   return listContributions(extensionPoint).map((Component, index) => <Component key={index} />);
 }

@@ -12,6 +12,7 @@ export const DEFAULT_CSS = `
 :where(h1, h2, h3, h4, h5, h6) { line-height: 1.25; break-after: avoid; }
 :where(pre) { white-space: pre-wrap; }
 :where(sup, sub) { line-height: 0; }
+reader-spacer { position: absolute; inset-block-start: 0; inset-inline-start: 0; width: 1px; height: 1px; }
 `;
 
 function createColorCss({ colors, overridesColors }: DisplaySettings): string {
@@ -75,7 +76,6 @@ html {
   border: 0 !important;
   padding: 0 ${geometry.sideMargin}px !important;
   overflow: hidden !important;
-  font-size: ${settings.fontSize}px !important;
   color-scheme: light !important;
   touch-action: pan-y !important;
   -webkit-text-size-adjust: none !important;
@@ -91,7 +91,7 @@ body {
 body, p, li, dd, blockquote { line-height: ${settings.lineSpacing / 100} !important; }
 img, video, :not(svg) > svg {
   max-width: min(100%, ${geometry.columnWidth}px);
-  max-height: ${pageHeight - settings.fontSize}px;
+  max-height: calc(${pageHeight}px - 1rem);
   max-inline-size: 100% !important;
   object-fit: contain;
   break-inside: avoid;

@@ -34,7 +34,7 @@ export class ReflowableView extends FrameView implements SectionView {
     this.frame.document.removeEventListener('scroll', this.handleScroll);
     const hasNewContent = await this.applyTranslation(layout);
     this.resizeView(layout, layout.size);
-    this.spacer.remove();
+    this.moveSpacer(0);
     this.updateStyles(layout);
     if (!this.layoutStyle.isConnected) this.installStyles(layout);
     else if (hasNewContent) this.updateColumnFlow(layout);
@@ -47,8 +47,7 @@ export class ReflowableView extends FrameView implements SectionView {
     this.pageCount = Math.max(Math.ceil((scrollSize - 1) / this.pageStride), 1);
     this.pageStartOffsets.clear();
     if (layout.settings.layout === 'paged') {
-      this.spacer.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: 0; block-size: 1px; inline-size: ${this.pageCount * this.pageStride}px`;
-      root.append(this.spacer);
+      this.moveSpacer(this.pageCount * this.pageStride - 1);
       if (this.pageCount === 1 && this.sectionText.text === OBJECT_CHARACTER) this.shrinkToImage();
     } else {
       this.resizeView(layout, { width: layout.size.width, height: this.measureScrolledHeight(layout) });
@@ -140,12 +139,21 @@ export class ReflowableView extends FrameView implements SectionView {
     return startOffset;
   }
 
+  /** Uses a transform, because any other change would lay out all columns again. */
+  private moveSpacer(distance: number): void {
+    const offsets = { ltr: `${distance}px, 0`, rtl: `${-distance}px, 0`, vertical: `0, ${distance}px` };
+    this.spacer.style.transform = `translate(${offsets[this.columnFlow]})`;
+  }
+
   private updateStyles(layout: ViewLayout): void {
     const geometry = computeGeometry(layout, this.columnFlow);
     this.pageStride = geometry.pageStride;
-    this.layoutStyle.textContent = createLayoutCss(layout, geometry);
-    // Hyphenation needs a language. EPUB forbids applying that of the package to content for other purposes.
     const { root, bookLanguage } = this.section;
+    // Replacing the stylesheet matches every rule again, which a change of font size does not need.
+    const css = createLayoutCss(layout, geometry);
+    if (this.layoutStyle.textContent !== css) this.layoutStyle.textContent = css;
+    root.style.setProperty('font-size', `${layout.settings.fontSize}px`, 'important');
+    // Hyphenation needs a language. EPUB forbids applying that of the package to content for other purposes.
     if (this.hasOwnLanguage) return;
     if (layout.settings.isJustified && bookLanguage) root.lang = bookLanguage;
     else root.removeAttribute('lang');
@@ -157,6 +165,7 @@ export class ReflowableView extends FrameView implements SectionView {
       Object.assign(frameDocument.createElement('style'), { textContent: DEFAULT_CSS }),
       this.layoutStyle,
     );
+    this.section.root.append(this.spacer);
     this.updateColumnFlow(layout);
   }
 
