@@ -3,7 +3,7 @@ import './support/uiLibraries';
 import '@/index';
 
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AssetRegistry } from 'react-native';
 
 const WAIT_OPTIONS = { timeout: 60_000 };
 
@@ -13,6 +13,12 @@ const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
 jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
   AppRegistry: { registerComponent: jest.fn() },
 }));
+
+// jest-expo gives every asset a size, so on Android expo-asset would treat the archive as a drawable.
+beforeAll(() => {
+  const metadata = { ...AssetRegistry.getAssetByID(1), width: undefined, height: undefined };
+  AssetRegistry.getAssetByID.mockReturnValue(metadata);
+});
 
 test('the phone entry renders the empty library without logging an error', async () => {
   const errorSpy = jest.spyOn(console, 'error');

@@ -27,6 +27,7 @@ export function BarChart({ days, goalMinutes, cornerRadius }: BarChartProps) {
   const maxSeconds = Math.max(goalSeconds / MAX_GOAL_FRACTION, ...days.map(({ seconds }) => seconds));
   const getHeight = (seconds: number) => Math.max((seconds / maxSeconds) * CHART_HEIGHT, MIN_BAR_HEIGHT);
   const goalY = CHART_HEIGHT - getHeight(goalSeconds);
+  const goalLine = { x1: 0, x2: '100%', y1: goalY, y2: goalY };
   const dayPercent = 100 / days.length;
 
   function renderBar(dayIndex: number, seconds: number, fill: string) {
@@ -53,24 +54,8 @@ export function BarChart({ days, goalMinutes, cornerRadius }: BarChartProps) {
             {renderBar(dayIndex, seconds - listeningSeconds, colors.primary)}
           </Fragment>
         ))}
-        <Line
-          x1={0}
-          x2="100%"
-          y1={goalY}
-          y2={goalY}
-          stroke={colors.surface}
-          strokeWidth={3.5}
-          strokeOpacity={0.85}
-        />
-        <Line
-          x1={0}
-          x2="100%"
-          y1={goalY}
-          y2={goalY}
-          stroke={colors.success}
-          strokeWidth={1.5}
-          strokeDasharray={[5, 4]}
-        />
+        <Line {...goalLine} stroke={colors.surface} strokeWidth={3.5} strokeOpacity={0.85} />
+        <Line {...goalLine} stroke={colors.success} strokeWidth={1.5} strokeDasharray={[5, 4]} />
       </Svg>
     </View>
   );
