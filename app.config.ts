@@ -132,6 +132,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
     ],
+    // Android cannot allow cleartext by address range. platform/downloader.ts enforces HTTPS instead.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [
       'expo-camera',
       { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },

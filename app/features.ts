@@ -5,6 +5,7 @@ import { habitsFeature } from '@/features/habits';
 import { importFeature } from '@/features/import';
 import { libraryFeature } from '@/features/library';
 import { listenFeature } from '@/features/listen';
+import { nearbyFeature } from '@/features/nearby';
 import { readerFeature } from '@/features/reader';
 import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
@@ -15,6 +16,7 @@ export const features: readonly FeatureDescriptor[] = [
   // This order is the order of tabs, root layers and every other contribution.
   libraryFeature,
   discoverFeature,
+  nearbyFeature,
   habitsFeature,
   settingsFeature,
   readerFeature,

@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { fontFamilies, shadows, tileGradients, type Gradient } from '@/constants/tokens';
+import { coverGradients, fontFamilies, shadows, type Gradient } from '@/constants/tokens';
 import { getAdapter } from '@/services/device';
 import type { Book } from '@/services/library/books';
 import { getItemAt, sumBy } from '@/utils/arrays';
 
 import { GradientFill } from './GradientFill';
+import { Icon, type IconName } from './Icon';
 import { useTheme } from './theme';
 
 export const COVER_ASPECT_RATIO = 2 / 3;
@@ -22,23 +23,26 @@ interface CoverProps {
   width: number;
   /** Defaults to a gradient derived from `title`. */
   gradient?: Gradient;
+  /** Drawn above the title of a generated cover. */
+  emblem?: IconName;
 }
 
 function selectGradient(title: string): Gradient {
-  const gradients = Object.values(tileGradients);
+  const gradients = Object.values(coverGradients);
   return getItemAt(gradients, sumBy([...title], (character) => character.charCodeAt(0)) % gradients.length);
 }
 
-function GeneratedCover({ title, author, width, gradient = selectGradient(title) }: CoverProps) {
+function GeneratedCover({ title, author, width, emblem, gradient = selectGradient(title) }: CoverProps) {
   const showsTitle = width >= MIN_TITLE_WIDTH;
   const fontSize = showsTitle ? Math.max(width * 0.115, 11) : width * 0.45;
   return (
     <View className="flex-1 p-1.5">
       <GradientFill colors={gradient} />
       <View className="flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
+        {emblem && showsTitle && <Icon name={emblem} size={Math.round(width * 0.2)} color="white" />}
         <NativeText
           allowFontScaling={false}
-          numberOfLines={5}
+          numberOfLines={emblem ? 4 : 5}
           className="max-w-full text-center text-white"
           style={{ fontFamily: fontFamilies.serif, fontSize, lineHeight: fontSize * 1.35 }}
         >

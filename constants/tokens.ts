@@ -87,6 +87,15 @@ export const tileGradients = {
   brown: ['#8A6540', '#785A3C'],
 } as const satisfies Record<string, Gradient>;
 
+/** The fills of generated covers. White text has a contrast ratio of at least 5:1 on every stop. */
+export const coverGradients = {
+  ...tileGradients,
+  crimson: ['#BE123C', '#701A35'],
+  blue: ['#1D4ED8', '#172554'],
+  plum: ['#A21C7A', '#581C57'],
+  slate: ['#3B4A61', '#0F172A'],
+} as const satisfies Record<string, Gradient>;
+
 export const appIconGradients = {
   Default: headerGradients.light,
   Resting: ['#64748B', '#1E1B4B'],

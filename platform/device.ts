@@ -5,6 +5,7 @@ import { archives } from './archives';
 import { audio } from './audio';
 import { backButton } from './backButton';
 import { brightness } from './brightness';
+import { cipher } from './cipher';
 import { downloader } from './downloader';
 import { archiveWriter } from './archiveWriter';
 import { cloudBackup } from './cloudBackup';
@@ -16,13 +17,17 @@ import { incomingFiles } from './incomingFiles';
 import { hardware } from './hardware';
 import { inference } from './inference';
 import { lifecycle } from './lifecycle';
+import { localAddresses } from './localAddresses';
+import { localTransfer } from './localTransfer';
 import { localization } from './localization';
 import { NativePdfView } from './NativePdfView';
 import { network } from './network';
 import { notifications } from './notifications';
+import { qrScanner } from './qrScanner';
 import { random } from './random';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
+import { sockets } from './sockets';
 import { speech } from './speech';
 import { sqlite } from './sqlite';
 import { createVolumeKeys } from './volumeKeys';
@@ -38,6 +43,7 @@ export function createPhoneDevice(): Device {
     audio,
     backButton,
     brightness,
+    cipher,
     downloader,
     archiveWriter,
     cloudBackup,
@@ -49,13 +55,17 @@ export function createPhoneDevice(): Device {
     hardware,
     inference,
     lifecycle,
+    localAddresses,
+    localTransfer,
     localization,
     NativePdfView,
     network,
     notifications,
+    qrScanner,
     random,
     screenReader,
     sharing,
+    sockets,
     speech,
     sqlite,
     volumeKeys: createVolumeKeys(),

@@ -11,6 +11,8 @@ export type TabParamList = {
 export type StackParamList = {
   Backup: undefined;
   Reader: undefined;
+  ReceiveBook: undefined;
+  SendBook: { bookId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Voices: undefined;
   Translate: { bookId: string } | undefined;

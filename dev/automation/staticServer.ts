@@ -1,22 +1,30 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import sirv from 'sirv';
+
+import type { RelayOptions } from '@/dev/helper/downloadRelay';
+import { HELPER_URL_PATH } from '@/dev/helper/protocol';
+import { startHelper } from '@/dev/helper/startHelper';
+import { startLoopbackServer } from '@/dev/node/loopbackServer';
+
+export { startLoopbackServer };
 
 /** The output of `npm run build:web`. */
 export const WEB_BUILD_DIRECTORY = 'dev/dist';
 
-/** Starts an HTTP server on a free loopback port. */
-export async function startLoopbackServer(listener: RequestListener) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+/** Serves `directory` and starts a helper for it. Without `relay`, the helper refuses every download. */
+export async function startStaticServer(directory = WEB_BUILD_DIRECTORY, relay?: RelayOptions) {
+  const serveFile = sirv(directory);
+  let helperUrl = '';
+  const server = await startLoopbackServer((request, response) => {
+    if (request.url === HELPER_URL_PATH) response.end(JSON.stringify(helperUrl));
+    else serveFile(request, response);
+  });
+  const helper = await startHelper([server.url], relay);
+  helperUrl = helper.url;
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    stopServer: () => server.close().closeAllConnections(),
+    url: server.url,
+    stopServer() {
+      server.stopServer();
+      helper.stopServer();
+    },
   };
-}
-
-export function startStaticServer(directory = WEB_BUILD_DIRECTORY) {
-  return startLoopbackServer(sirv(directory));
 }

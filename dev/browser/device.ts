@@ -1,6 +1,6 @@
 import { createMemoryAnalytics } from '@/dev/shared/memoryAnalytics';
-import { fetchDownloader } from '@/dev/shared/fetchDownloader';
 import { audio } from '@/platform/audio';
+import { cipher } from '@/platform/cipher';
 import { haptics } from '@/platform/haptics';
 import { imagePicker } from '@/platform/imagePicker';
 import { hardware } from '@/platform/hardware';
@@ -16,9 +16,11 @@ import { createBackButton } from './backButton';
 import { archiveWriter } from './archiveWriter';
 import { cloudBackup } from './cloudBackup';
 import { filePicker } from './filePicker';
+import { downloader, localAddresses, localTransfer, sockets } from './helperAdapters';
 import { IframeWebView } from './IframeWebView';
 import { incomingFiles } from './incomingFiles';
 import { inference } from './inference';
+import { qrScanner } from './qrScanner';
 import { brightness, screenReader, volumeKeys } from './readerHardware';
 import { sharing } from './sharing';
 import { createBrowserSpeech } from './speech';
@@ -37,6 +39,8 @@ export function createBrowserDevice(): Device {
     downloader: fetchDownloader,
     archiveWriter,
     cloudBackup,
+    cipher,
+    downloader,
     filePicker,
     haptics,
     imagePicker,
@@ -44,14 +48,18 @@ export function createBrowserDevice(): Device {
     hardware,
     inference,
     lifecycle,
+    localAddresses,
+    localTransfer,
     localization,
     NativePdfView: null,
     network,
     notifications: createNotifications(),
+    qrScanner,
     random,
     screenReader,
     volumeKeys,
     sharing,
+    sockets,
     speech: createBrowserSpeech(),
     TimePicker,
     wakeLock,

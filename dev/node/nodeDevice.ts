@@ -10,6 +10,7 @@ import { createNodeArchiveWriter } from './nodeArchiveWriter';
 import { connectNodeConverter } from './nodeConverter';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeInference } from './nodeInference';
+import { createNodeLocalTransfer, loopbackAddresses, nodeCipher, nodeSockets } from './nodeNearby';
 import { createNodeSqlite } from './nodeSqlite';
 
 connectNodeConverter();
@@ -23,6 +24,10 @@ export function installNodeAdapters(rootDirectory: string): void {
     archives: createZipArchives(files, (storagePath) => openAsBlob(path.join(rootDirectory, storagePath))),
     archiveWriter: createNodeArchiveWriter(rootDirectory),
     sqlite: createNodeSqlite(path.join(rootDirectory, 'SQLite')),
+    cipher: nodeCipher,
+    localAddresses: loopbackAddresses,
+    localTransfer: createNodeLocalTransfer(rootDirectory),
+    sockets: nodeSockets,
     downloader: fetchDownloader,
     inference: createNodeInference(files),
     network: { isOnline: async () => true, addListener: () => () => undefined },

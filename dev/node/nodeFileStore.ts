@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { buffer as readStreamBytes } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -41,8 +40,17 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       return entries.map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory() }));
     },
     readText: (relativePath) => fs.readFile(resolvePath(relativePath), 'utf8'),
-    readBytes: async (relativePath, offset, length) =>
-      new Uint8Array(await readStreamBytes(readRange(relativePath, offset, length))),
+    async readBytes(relativePath, offset, length) {
+      const handle = await fs.open(resolvePath(relativePath));
+      try {
+        const { size } = await handle.stat();
+        const bytes = new Uint8Array(Math.max(Math.min(length, size - offset), 0));
+        await handle.read(bytes, 0, bytes.length, offset);
+        return bytes;
+      } finally {
+        await handle.close();
+      }
+    },
     writeFile: async (relativePath, content, { encoding, append } = {}) =>
       fs.writeFile(await prepareDestination(relativePath), content, { encoding, flag: append ? 'a' : 'w' }),
     copyFile: async (sourcePath, destinationPath) =>

@@ -8,7 +8,8 @@ import { resumeImports } from './services/importQueue';
 import { receiveIncomingFiles } from './services/incomingFiles';
 
 export { ImportStatusBanner } from './components/ImportStatusBanner';
-export { importFile } from './services/importFile';
+export { describeImportError } from './services/importFailure';
+export { importFile, type ImportResult } from './services/importFile';
 export { pickAndImportFiles } from './services/importSheet';
 
 export const importFeature: FeatureDescriptor = {

@@ -10,6 +10,7 @@ import type { ImagePicker } from './imagePicker';
 import type { IncomingFiles } from './incomingFiles';
 import type { Hardware } from './hardware';
 import type { Inference } from './inference';
+import type { Cipher, LocalAddresses, LocalTransfer, QrScanner, Sockets } from './nearby';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
 import type { Sharing } from './sharing';
@@ -30,6 +31,7 @@ export interface Device {
   backButton: BackButton;
   brightness: Brightness;
   cloudBackup: CloudBackup;
+  cipher: Cipher;
   downloader: Downloader;
   filePicker: FilePicker;
   files: FileStore;
@@ -39,14 +41,18 @@ export interface Device {
   hardware: Hardware;
   inference: Inference;
   lifecycle: AppLifecycle;
+  localAddresses: LocalAddresses;
+  localTransfer: LocalTransfer;
   localization: Localization;
   /** Null on a device without a native PDF renderer, where pdf.js renders every PDF. */
   NativePdfView: ComponentType<NativePdfViewProps> | null;
   network: Network;
   notifications: Notifications;
+  qrScanner: QrScanner;
   random: Random;
   screenReader: ScreenReader;
   sharing: Sharing;
+  sockets: Sockets;
   speech: SystemSpeech;
   sqlite: Sqlite;
   /** Null on iOS, which forbids another use of the volume keys. */

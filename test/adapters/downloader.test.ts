@@ -9,7 +9,7 @@ import { networkModule } from './support/mediaModules';
 
 function fetchFile(signal = new AbortController().signal) {
   return downloader.fetchFile({
-    url: 'http://127.0.0.1/file',
+    url: 'https://127.0.0.1/file',
     destinationPath: 'downloads/item/file',
     headers: { Range: 'bytes=0-3' },
     signal,

@@ -2,18 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Cover } from '@/components/Cover';
+import { BrandMark } from '@/components/BrandMark';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Tile, TileGroup } from '@/components/Tile';
+import { Tile } from '@/components/Tile';
 import { showErrorToast } from '@/services/toasts';
 
-import { openGuide } from '../services/guide';
+import { useAddedBook } from '../services/addedBooks';
+import { GUIDE_ITEM_ID, openGuide } from '../services/guide';
 
 export function GuideTile() {
   const { t } = useTranslation();
   const [isOpening, setIsOpening] = useState(false);
-  const title = t('discover.guideTitle');
+  const isAdded = useAddedBook(GUIDE_ITEM_ID) !== undefined;
 
   function handlePress(): void {
     if (isOpening) return;
@@ -23,30 +24,24 @@ export function GuideTile() {
       .finally(() => setIsOpening(false));
   }
 
+  if (isAdded) return null;
   return (
-    <TileGroup>
-      <Tile
-        gradient="violet"
-        accessibilityLabel={t('discover.readGuide')}
-        onPress={handlePress}
-        className="flex-1 flex-row items-center gap-4 p-4"
-      >
-        <Cover title={title} author={t('common.appName')} imageUri={null} width={92} />
-        <View className="flex-1 gap-1.5">
-          <Text variant="sheet-title" color="white">
-            {title}
-          </Text>
-          <Text variant="label" color="white">
-            {t('discover.guideDescription')}
-          </Text>
-          <View className="mt-1 flex-row items-center gap-1">
-            <Text variant="tile" color="white">
-              {t(isOpening ? 'reader.opening' : 'discover.readGuide')}
-            </Text>
-            <Icon name="arrow-forward" size={18} color="white" />
-          </View>
-        </View>
-      </Tile>
-    </TileGroup>
+    <Tile
+      gradient="teal"
+      accessibilityLabel={t('discover.readGuide')}
+      onPress={handlePress}
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <BrandMark size={32} />
+      <View className="flex-1">
+        <Text variant="tile" color="white">
+          {t('discover.guideTitle')}
+        </Text>
+        <Text variant="caption" color="white">
+          {t(isOpening ? 'reader.opening' : 'discover.guideDescription')}
+        </Text>
+      </View>
+      <Icon name="arrow-forward" color="white" />
+    </Tile>
   );
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { BOOK_ERROR_CODES } from '@/books/errors';
 import { MEGABYTE } from '@/books/limits';
+import { i18n } from '@/services/i18n';
 import { CodedError, isStorageFullError } from '@/utils/codedError';
 
 const RETRYABLE_CODES = ['storageFull', 'unreadableFile', 'timeout', 'internal'] as const;
@@ -29,4 +30,8 @@ export function formatImportFailure({ code, detail }: ImportFailure, t: TFunctio
     limit: Number(detail),
     megabytes: Number(detail) / MEGABYTE,
   });
+}
+
+export function describeImportError(error: unknown): string {
+  return formatImportFailure(classifyImportError(error), i18n.t);
 }

@@ -1,6 +1,7 @@
 import { annotationsMigration } from './annotations';
 import { backupMigration } from './backup';
 import { booksMigration } from './books';
+import { catalogueBooksMigration } from './catalogueBooks';
 import { libraryMigration } from './library';
 import { pendingImportsMigration } from './pendingImports';
 import { habitsMigration } from './habits';
@@ -18,4 +19,5 @@ export const migrations: readonly string[] = [
   habitsMigration,
   translationsMigration,
   backupMigration,
+  catalogueBooksMigration,
 ];

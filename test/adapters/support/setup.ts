@@ -7,6 +7,7 @@ import { imageManipulatorModule, imagePickerModule } from './imageModules';
 import * as mediaModules from './mediaModules';
 import * as habitModules from './habitModules';
 import { installExpoModules, installTurboModules } from './nativeModules';
+import * as nearbyModules from './nearbyModules';
 import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
 import { sqliteModule } from './sqliteModule';
@@ -26,6 +27,8 @@ installExpoModules({
   ExpoAsset: systemModules.assetModule,
   ExpoBrightness: brightnessModule,
   ExpoAudio: mediaModules.audioModule,
+  ExpoCamera: nearbyModules.cameraModule,
+  ExpoCryptoAES: nearbyModules.aesModule,
   ExpoCrypto: systemModules.cryptoModule,
   ExpoDevice: systemModules.deviceModule,
   ExpoDocumentPicker: systemModules.documentPickerModule,
@@ -39,6 +42,7 @@ installExpoModules({
   ExpoSpeech: mediaModules.speechModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
+  NetworkInterfaces: nearbyModules.networkInterfacesModule,
   VolumeKeys: volumeKeysModule,
 });
 
@@ -49,6 +53,7 @@ installTurboModules({
   RNCWebViewModule: systemModules.webViewModule,
   RNDocumentPicker: documentSaverModule,
   RNZipArchive: zipArchiveModule,
+  TcpSockets: nearbyModules.tcpSocketsModule,
 });
 
 beforeEach(resetSandbox);

@@ -1,0 +1,6 @@
+export const catalogueBooksMigration = `
+CREATE TABLE catalogueBooks (
+  itemId TEXT PRIMARY KEY,
+  bookId TEXT NOT NULL REFERENCES books (id) ON DELETE CASCADE
+) STRICT;
+`;
