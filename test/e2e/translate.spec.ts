@@ -19,10 +19,10 @@ const ILLUSTRATED_BOOK = {
 const selectMode = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const expectVisibleText = (app) => expect.poll(() => app.getVisibleText());
 
-/** Answers the catalog's addresses inside the browser, so that no request leaves the machine. */
+/** Answers the requests to the download relay inside the browser, so that no request leaves the machine. */
 test.beforeEach(async ({ page }) => {
   const body = await createUppercaseModel();
-  await page.route(/^https:/, (route) => route.fulfill({ body }));
+  await page.route(/\/download\?url=/, (route) => route.fulfill({ body }));
 });
 
 async function openTranslateScreen(app, file) {

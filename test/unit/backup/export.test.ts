@@ -14,6 +14,7 @@ setUpInstallations();
 
 /** Tables that hold derived data, work in progress or the identity of the installation. */
 const EXCLUDED_TABLES = [
+  'catalogueBooks',
   'installation',
   'pendingBookDeletions',
   'pendingFileOperations',
