@@ -59,7 +59,7 @@ test('@check-11 a second profile scans the sender’s screen and receives the bo
   await expect.poll(() => receiver.getVisibleText()).toContain('Chapter 1');
   await receiver.closeBook();
   await receiver.getButton('Details of Test Book').click();
-  await expect(receiverPage.getByRole('dialog')).toContainText(/nearby/i);
+  await expect(receiverPage.getByRole('dialog')).toContainText('A nearby phone');
   await receiverPage.close();
 });
 

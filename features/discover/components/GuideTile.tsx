@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BrandMark } from '@/components/BrandMark';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
@@ -32,7 +31,7 @@ export function GuideTile() {
       onPress={handlePress}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      <BrandMark size={32} />
+      <Icon name="map-outline" size={28} color="white" />
       <View className="flex-1">
         <Text variant="tile" color="white">
           {t('discover.guideTitle')}

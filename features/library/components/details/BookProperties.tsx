@@ -36,6 +36,10 @@ export function BookProperties({ book }: { book: Book }) {
         <SettingsTextRow title={t('library.details.pages')} value={formatNumber(book.pageCount)} />
       )}
       <SettingsTextRow title={t('library.sort.fields.addedAt')} value={formatDate(book.addedAt)} />
+      <SettingsTextRow
+        title={t('library.details.source')}
+        value={t(`library.details.sources.${book.source}`)}
+      />
       {book.lastOpenedAt !== null && (
         <SettingsTextRow title={t('library.sort.fields.lastRead')} value={formatDate(book.lastOpenedAt)} />
       )}
