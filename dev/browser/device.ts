@@ -36,7 +36,6 @@ export function createBrowserDevice(): Device {
     appIcon,
     backButton: createBackButton(),
     brightness,
-    downloader: fetchDownloader,
     archiveWriter,
     cloudBackup,
     cipher,
