@@ -28,7 +28,9 @@ const NATIVE_MODULES = [
   ...'alternate-app-icons audio brightness camera crypto device document-picker file-system haptics image-picker keep-awake localization network notifications secure-store sharing speech sqlite'
     .split(' ')
     .map((name) => `expo-${name}`),
-  ...'blob-util pdf tcp-socket webview zip-archive'.split(' ').map((name) => `react-native-${name}`),
+  ...'blob-util pdf tcp-socket view-shot webview zip-archive'
+    .split(' ')
+    .map((name) => `react-native-${name}`),
 ];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDirectories]) =>

@@ -14,12 +14,15 @@ export const RUNTIME_ROOT = 'runtime';
 export const DOWNLOADS_ROOT = 'downloads';
 /** Installed voices and translation models. */
 export const MODELS_ROOT = 'models';
+/** The English dictionary and the search index. */
+export const DERIVED_DATABASES_ROOT = 'databases';
 export const PREPARED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/prepared`;
 export const UNPACKED_ROOT = `${CACHE_ROOT}/${CACHE_VERSION_NAME}/unpacked`;
 
 /** Top-level directories whose content can be rebuilt or downloaded again. They stay out of iCloud backups. */
 export const DERIVED_DATA_ROOTS = [
   CACHE_ROOT,
+  DERIVED_DATABASES_ROOT,
   INBOX_ROOT,
   DOWNLOADS_ROOT,
   MODELS_ROOT,

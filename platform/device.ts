@@ -1,3 +1,4 @@
+import { PROVIDER_BASE_URLS } from '@/constants/aiProviders';
 import type { Device } from '@/services/device';
 
 import { createAppIcon } from './appIcon';
@@ -26,17 +27,20 @@ import { notifications } from './notifications';
 import { qrScanner } from './qrScanner';
 import { random } from './random';
 import { screenReader } from './screenReader';
+import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { sockets } from './sockets';
 import { speech } from './speech';
 import { sqlite } from './sqlite';
 import { createVolumeKeys } from './volumeKeys';
 import { TimePicker } from './TimePicker';
+import { viewCapture } from './viewCapture';
 import { wakeLock } from './wakeLock';
 import { WebView } from './WebView';
 
 export function createPhoneDevice(): Device {
   return {
+    aiBaseUrls: PROVIDER_BASE_URLS,
     analytics: null,
     appIcon: createAppIcon(),
     archives,
@@ -64,12 +68,14 @@ export function createPhoneDevice(): Device {
     qrScanner,
     random,
     screenReader,
+    secureStore,
     sharing,
     sockets,
     speech,
     sqlite,
     volumeKeys: createVolumeKeys(),
     TimePicker,
+    viewCapture,
     wakeLock,
     WebView,
   };

@@ -9,6 +9,14 @@ import { describeExternalFile } from './externalFiles';
 /** The codes on Android and on iOS. */
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+/** Returns null when the user cancels. */
+export function pickSystemDirectory(): Promise<Directory | null> {
+  return Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (CANCELLATION_CODES.includes(error.code)) return null;
+    throw error;
+  });
+}
+
 async function listFilesRecursively(directory: Directory): Promise<PickedFile[]> {
   const files: PickedFile[][] = [];
   for (const entry of directory.list()) {
@@ -30,10 +38,7 @@ export const filePicker: FilePicker = {
     return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size: size ?? null }));
   },
   async pickDirectory() {
-    const directory = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-      if (CANCELLATION_CODES.includes(error.code)) return null;
-      throw error;
-    });
+    const directory = await pickSystemDirectory();
     return directory && listFilesRecursively(directory);
   },
   async releaseFile({ uri }) {

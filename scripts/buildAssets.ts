@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import JSZip from 'jszip';
 
+import { buildDictionary } from './buildDictionary';
 import { buildDisplayNames } from './buildDisplayNames';
 import { buildIcons } from './buildIcons';
 import { buildPhonemizer } from './buildPhonemizer';
@@ -39,6 +40,7 @@ async function buildRuntimeArchive(): Promise<void> {
 
 void Promise.all([
   buildRuntimeArchive(),
+  buildDictionary(OUTPUT_DIRECTORY),
   buildIcons(OUTPUT_DIRECTORY),
   buildPhonemizer(OUTPUT_DIRECTORY),
   buildDisplayNames(OUTPUT_DIRECTORY),

@@ -10,6 +10,7 @@ export type TabParamList = {
 /** Every stack route. A feature navigates to another feature's screen by name, without importing it. */
 export type StackParamList = {
   Backup: undefined;
+  Assistant: { bookId: string };
   Reader: undefined;
   ReceiveBook: undefined;
   SendBook: { bookId: string };

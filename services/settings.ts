@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
+import { PROVIDER_IDS } from '@/constants/aiProviders';
 import { UI_LANGUAGES } from '@/constants/languages';
 import { SPEECH_SPEED_RANGE } from '@/constants/speech';
 import { getDatabase } from '@/services/database';
@@ -11,6 +12,9 @@ const timeOfDaySchema = z.iso.time({ precision: -1 });
 
 /** Each field falls back to its default when the stored value is missing or invalid. */
 export const appSettingsSchema = z.object({
+  /** Model IDs by provider ID. */
+  aiModels: z.record(z.string(), z.string()).catch({}),
+  aiProvider: z.enum(PROVIDER_IDS).catch('default'),
   analyticsEnabled: z.boolean().catch(true),
   /** By language code, or by `bookId:languageCode` for a voice of another language. */
   preferredVoiceIds: z.record(z.string(), z.string()).catch({}),

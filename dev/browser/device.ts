@@ -8,10 +8,12 @@ import { lifecycle } from '@/platform/lifecycle';
 import { localization } from '@/platform/localization';
 import { network } from '@/platform/network';
 import { random } from '@/platform/random';
+import { viewCapture } from '@/platform/viewCapture';
 import { wakeLock } from '@/platform/wakeLock';
 import type { Device } from '@/services/device';
 
 import { appIcon } from './appIcon';
+import { getProviderBaseUrls, secureStore } from './assistant';
 import { createBackButton } from './backButton';
 import { archiveWriter } from './archiveWriter';
 import { cloudBackup } from './cloudBackup';
@@ -31,6 +33,7 @@ import { TimePicker } from './TimePicker';
 export function createBrowserDevice(): Device {
   return {
     ...createStorageAdapters(),
+    aiBaseUrls: getProviderBaseUrls(),
     analytics: createMemoryAnalytics(),
     audio,
     appIcon,
@@ -57,10 +60,12 @@ export function createBrowserDevice(): Device {
     random,
     screenReader,
     volumeKeys,
+    secureStore,
     sharing,
     sockets,
     speech: createBrowserSpeech(),
     TimePicker,
+    viewCapture,
     wakeLock,
     WebView: IframeWebView,
   };

@@ -12,4 +12,8 @@ export const sharing: Sharing = {
     Object.assign(document.createElement('a'), { href, download: getBaseName(path) }).click();
     URL.revokeObjectURL(href);
   },
+  async saveFile(path, mimeType) {
+    await sharing.shareFile(path, { mimeType, title: '' });
+    return true;
+  },
 };

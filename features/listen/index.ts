@@ -12,6 +12,8 @@ import { startPageFollower } from './services/pageFollower';
 import { observePlayerInputs, startReading, stopReadingBook } from './services/player';
 import { VOICES_ROOT } from './services/voices';
 
+export { setPlaying } from './services/player';
+
 export const listenFeature: FeatureDescriptor = {
   screens: [{ name: 'Voices', Screen: VoicesScreen }],
   readerToolbarItems: [{ order: 50, Component: ListenButton }],

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { LicenseNotice } from '@/features/settings/services/licenses';
 
+import { readWordnetLicense } from '../dictionary/wordnetDatabase';
 import type { RuntimeFiles } from './bundleScript';
 
 interface PackageManifest {
@@ -65,6 +66,7 @@ export function buildLicenseFiles(): RuntimeFiles {
     [...Object.keys(readManifest('.').dependencies ?? {}), ...BUNDLED_DEV_DEPENDENCIES],
     process.cwd(),
   );
+  noticesByName.set('WordNet', { name: 'WordNet', license: 'WordNet 3.1', text: readWordnetLicense() });
   const notices = [...noticesByName.values()].sort((first, second) =>
     first.name.localeCompare(second.name, 'en'),
   );

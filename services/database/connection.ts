@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { getAdapter } from '@/services/device';
-import type { SqlValue } from '@/services/device/sqlite';
+import type { ConnectionOptions, SqlValue } from '@/services/device/sqlite';
 
 export interface SqlExecutor {
   queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
@@ -16,8 +16,8 @@ export interface Database extends SqlExecutor {
 }
 
 /** Opens `fileName` behind a serial queue, so that no query joins another caller's transaction. */
-export async function openDatabase(fileName: string): Promise<Database> {
-  const connection = await getAdapter('sqlite').openConnection(fileName);
+export async function openDatabase(fileName: string, options?: ConnectionOptions): Promise<Database> {
+  const connection = await getAdapter('sqlite').openConnection(fileName, options);
   try {
     await connection.executeScript(
       'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000;',

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { ProviderBaseUrls } from '@/constants/aiProviders';
+
 import type { Analytics } from './analytics';
 import type { AppIcon } from './appIcon';
 import type { Archives } from './archives';
@@ -13,15 +15,18 @@ import type { Inference } from './inference';
 import type { Cipher, LocalAddresses, LocalTransfer, QrScanner, Sockets } from './nearby';
 import type { Downloader, Network } from './network';
 import type { Brightness, ScreenReader, VolumeKeys } from './readerHardware';
+import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
 import type { Notifications } from './notifications';
 import type { Sqlite } from './sqlite';
 import type { AppLifecycle, BackButton, FilePicker, Haptics, Localization, Random, WakeLock } from './system';
 import type { TimePickerProps } from './timePicker';
+import type { ViewCapture } from './viewCapture';
 import type { NativePdfViewProps, WebViewProps } from './views';
 
 /** Every capability that touches hardware or the outside world. An entry point supplies all of them. */
 export interface Device {
+  aiBaseUrls: ProviderBaseUrls;
   /** Null when no vendor is configured, so that nothing is recorded or sent. */
   analytics: Analytics | null;
   appIcon: AppIcon;
@@ -51,6 +56,7 @@ export interface Device {
   qrScanner: QrScanner;
   random: Random;
   screenReader: ScreenReader;
+  secureStore: SecureStore;
   sharing: Sharing;
   sockets: Sockets;
   speech: SystemSpeech;
@@ -58,6 +64,7 @@ export interface Device {
   /** Null on iOS, which forbids another use of the volume keys. */
   volumeKeys: VolumeKeys | null;
   TimePicker: ComponentType<TimePickerProps>;
+  viewCapture: ViewCapture;
   wakeLock: WakeLock;
   WebView: ComponentType<WebViewProps>;
 }

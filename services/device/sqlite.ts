@@ -11,9 +11,16 @@ export interface SqlConnection {
   closeConnection(): Promise<void>;
 }
 
+export interface ConnectionOptions {
+  /** True for a database that the app can rebuild. It stays out of system backups. */
+  isDerived?: boolean;
+}
+
 export interface Sqlite {
   /** Opens or creates the database `fileName`. */
-  openConnection(fileName: string): Promise<SqlConnection>;
+  openConnection(fileName: string, options?: ConnectionOptions): Promise<SqlConnection>;
+  /** Replaces the closed derived database `fileName` with the FileStore file `sourcePath`, which it may move. */
+  installDatabase(sourcePath: string, fileName: string): Promise<void>;
   /** Deletes a closed database and its write-ahead log. A missing database is not an error. */
   deleteDatabase(fileName: string): Promise<void>;
 }

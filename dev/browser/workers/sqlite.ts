@@ -3,6 +3,8 @@ import { expose, proxy } from 'comlink';
 
 import { DATABASE_FILE_SUFFIXES, type SqlConnection, type SqlValue } from '@/services/device/sqlite';
 
+import { openFile } from './opfs';
+
 /** Each database needs slots for its file, its write-ahead log and a journal. */
 const POOL_CAPACITY = 24;
 
@@ -11,6 +13,10 @@ const poolPromise = initializeSqlite().then((sqlite) =>
 );
 
 const sqliteApi = {
+  async installDatabase(sourcePath: string, fileName: string): Promise<void> {
+    const content = await (await openFile(sourcePath)).arrayBuffer();
+    await (await poolPromise).importDb(`/${fileName}`, content);
+  },
   async openConnection(fileName: string): Promise<SqlConnection> {
     const database = new (await poolPromise).OpfsSAHPoolDb(`/${fileName}`);
     // This VFS has no shared memory, so WAL mode requires exclusive locking.

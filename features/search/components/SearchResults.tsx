@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Text as NativeText, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { groupByChapter } from '@/books/chapterGroups';
 import type { BookManifest } from '@/books/manifest';
@@ -8,18 +8,14 @@ import { createExcerpt } from '@/books/search/excerpt';
 import { Button } from '@/components/Button';
 import { ChapterList } from '@/components/ChapterList';
 import { EmptyState } from '@/components/EmptyState';
+import { ExcerptRow } from '@/components/ExcerptRow';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { highlightColors } from '@/constants/tokens';
 import { hideBars } from '@/features/reader';
 import type { Book } from '@/services/library/books';
 
 import { MAX_MATCH_COUNT, type SearchMatch } from '../services/searchBook';
 import { runSearch, showMatch } from '../services/searchSession';
 import { useSearchStore } from '../store';
-
-/** The two appended hexadecimal digits are an alpha value. */
-const MATCH_STYLE = { fontWeight: '700', backgroundColor: `${highlightColors.yellow}4D` } as const;
 
 function MatchRow({ match, manifest }: { match: SearchMatch; manifest: BookManifest }) {
   const { start, end } = match.range;
@@ -31,22 +27,7 @@ function MatchRow({ match, manifest }: { match: SearchMatch; manifest: BookManif
     showMatch(match);
   }
 
-  return (
-    <Touchable
-      testID="search-match"
-      onPress={openMatch}
-      className="min-h-12 flex-row items-center gap-3 border-b border-divider px-5 py-3 active:bg-surface-variant"
-    >
-      <Text variant="item-title" numberOfLines={3} className="flex-1 font-normal">
-        {excerpt.before}
-        <NativeText style={MATCH_STYLE}>{excerpt.match}</NativeText>
-        {excerpt.after}
-      </Text>
-      <Text variant="label" color="tertiary">
-        {getPageLabel(manifest, start)}
-      </Text>
-    </Touchable>
-  );
+  return <ExcerptRow excerpt={excerpt} pageLabel={getPageLabel(manifest, start)} onPress={openMatch} />;
 }
 
 function MatchSummary({ matchCount, isSearching }: { matchCount: number; isSearching: boolean }) {

@@ -1,0 +1,111 @@
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+
+import type { BookManifest } from '@/books/manifest';
+import { CACHE_VERSION_NAME, getBookPaths } from '@/books/storageLayout';
+import { waitForPreparation } from '@/services/content/preparationQueue';
+import { getAdapter } from '@/services/device';
+import { findBook, useBookStore, type Book } from '@/services/library/books';
+import { getSession, useReaderSession } from '@/services/reading/session';
+import { scheduleTask } from '@/services/scheduler';
+import { createDeferred } from '@/utils/deferred';
+import { logError } from '@/utils/logging';
+
+import { createIndexWriter, loadTextVersions, removeFromIndex } from './searchIndex';
+
+/** Keeps indexing away from the start of the app and from a running series of imports. */
+const UPDATE_DELAY_MS = 2000;
+
+/** `revision` increases after each update that added a book. */
+export const useIndexStatus = create(() => ({ pendingBookCount: 0, revision: 0 }));
+
+const enqueueTask = pLimit(1);
+/** Books without a readable text layer. Preparing a book replaces its object, which causes a new attempt. */
+const skippedBooks = new WeakSet<Book>();
+let updateTimeout: ReturnType<typeof setTimeout> | undefined;
+
+/** The language and the page count reveal a TXT that a restore brought back in another encoding. */
+function getTextVersion({ contentHash, language, pageCount }: Book): string {
+  return [CACHE_VERSION_NAME, contentHash, language, pageCount].join(':');
+}
+
+async function waitForClosedReader(): Promise<void> {
+  while (getSession()) {
+    const sessionChange = createDeferred<unknown>();
+    const unsubscribe = useReaderSession.subscribe(sessionChange.resolve);
+    await sessionChange.promise;
+    unsubscribe();
+  }
+}
+
+/** Reads the prepared files directly, so that it evicts nothing from their cache. Returns false when there are none. */
+async function indexBook(book: Book): Promise<boolean> {
+  const files = getAdapter('files');
+  const paths = getBookPaths(book.id);
+  await waitForClosedReader();
+  if (!(await files.hasPath(paths.manifest))) return false;
+  const manifest: BookManifest = JSON.parse(await files.readText(paths.manifest));
+  const writer = await createIndexWriter(book.id);
+  for (const [chunkIndex, startSectionIndex] of manifest.chunkStartIndexes.entries()) {
+    const json = await files.readText(paths.getTextChunk(chunkIndex));
+    await waitForClosedReader();
+    await scheduleTask('indexing', () => writer.addSections(JSON.parse(json), startSectionIndex));
+  }
+  await writer.markComplete(getTextVersion(book));
+  return true;
+}
+
+/** Indexes every book that is new or changed, and removes the books that are no longer in the library. */
+export function updateIndex(): Promise<void> {
+  return enqueueTask(async () => {
+    const textVersions = await loadTextVersions();
+    const listPendingBooks = () =>
+      useBookStore
+        .getState()
+        .books.filter(
+          (book) => !skippedBooks.has(book) && textVersions.get(book.id) !== getTextVersion(book),
+        );
+    useIndexStatus.setState({ pendingBookCount: listPendingBooks().length });
+    await waitForPreparation();
+
+    const bookIds = new Set(useBookStore.getState().books.map(({ id }) => id));
+    for (const bookId of textVersions.keys()) if (!bookIds.has(bookId)) await removeFromIndex(bookId);
+
+    const pendingBooks = listPendingBooks();
+    for (const [index, book] of pendingBooks.entries()) {
+      useIndexStatus.setState({ pendingBookCount: pendingBooks.length - index });
+      const isIndexed = await indexBook(book).catch((error: unknown) => {
+        if (findBook(book.id)) logError(`indexBook(${book.id})`, error);
+      });
+      if (!isIndexed) skippedBooks.add(book);
+    }
+    useIndexStatus.setState(({ revision }) => ({
+      pendingBookCount: 0,
+      revision: pendingBooks.length > 0 ? revision + 1 : revision,
+    }));
+  });
+}
+
+export function requestIndexUpdate(): void {
+  // An update that has not started yet will see the current books.
+  if (enqueueTask.pendingCount > 0 || getSession()) return;
+  updateIndex().catch((error: unknown) => logError('updateIndex', error));
+}
+
+function scheduleIndexUpdate(): void {
+  clearTimeout(updateTimeout);
+  updateTimeout = setTimeout(requestIndexUpdate, UPDATE_DELAY_MS);
+}
+
+export async function reindexBook(bookId: string): Promise<void> {
+  await removeFromIndex(bookId);
+  requestIndexUpdate();
+}
+
+export function startIndexer(): void {
+  useBookStore.subscribe(scheduleIndexUpdate);
+  useReaderSession.subscribe(({ session }) => {
+    if (!session) scheduleIndexUpdate();
+  });
+  scheduleIndexUpdate();
+}
