@@ -60,6 +60,10 @@ class FileSystemFile extends FileSystemPath {
     return createHash(algorithm).update(fs.readFileSync(this.absolutePath)).digest('hex');
   }
 
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.absolutePath));
+  }
+
   open(mode) {
     const descriptor = fs.openSync(this.absolutePath, mode);
     return {
@@ -94,6 +98,12 @@ class FileSystemDirectory extends FileSystemPath {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('Directory already exists');
     if (!this.exists) fs.mkdirSync(this.absolutePath, { recursive: intermediates });
+  }
+
+  createFile(name) {
+    const filePath = path.join(this.absolutePath, name);
+    fs.writeFileSync(filePath, '', { flag: 'wx' });
+    return { uri: convertPathToUri(filePath) };
   }
 
   listAsRecords() {

@@ -11,6 +11,7 @@ import * as nearbyModules from './nearbyModules';
 import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
 import { sqliteModule } from './sqliteModule';
+import { secureStoreModule, viewShotModule } from './studyModules';
 import * as systemModules from './systemModules';
 import { zipArchiveModule } from './zipArchiveModule';
 
@@ -37,6 +38,7 @@ installExpoModules({
   ExponentImagePicker: imagePickerModule,
   ExpoKeepAwake: systemModules.keepAwakeModule,
   ExpoLocalization: systemModules.localizationModule,
+  ExpoSecureStore: secureStoreModule,
   ExpoSharing: systemModules.sharingModule,
   ExpoNetwork: mediaModules.networkModule,
   ExpoSpeech: mediaModules.speechModule,
@@ -52,6 +54,7 @@ installTurboModules({
   ReactNativeBlobUtil: blobUtilModule,
   RNCWebViewModule: systemModules.webViewModule,
   RNDocumentPicker: documentSaverModule,
+  RNViewShot: viewShotModule,
   RNZipArchive: zipArchiveModule,
   TcpSockets: nearbyModules.tcpSocketsModule,
 });
