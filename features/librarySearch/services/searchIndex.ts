@@ -1,6 +1,7 @@
 import { foldPlainText, foldSection } from '@/books/search/foldSection';
 import { splitTerms } from '@/books/search/terms';
 import type { SectionText } from '@/books/text/types';
+import type { Database } from '@/services/database';
 import { createLazyDatabase, openWithSchema } from '@/services/database/lazyDatabase';
 import { getItemAt } from '@/utils/arrays';
 
@@ -24,17 +25,27 @@ const MIN_BLOCK_TERM_COUNT = 500;
 /** Also the overlap of adjacent blocks, so that a phrase is always whole in one of them. */
 const MAX_QUERY_TERM_COUNT = 8;
 const MIN_PREFIX_LENGTH = 3;
+/** About one novel. Each write creates an FTS5 segment with its own copy of the vocabulary. */
+const MAX_BUFFERED_ROW_COUNT = 500;
 
-export const indexDatabase = createLazyDatabase(() =>
-  openWithSchema('search.db', SCHEMA, { isDerived: true }),
-);
+type BlockRow = [rowId: number, terms: string];
+
+async function openIndexDatabase(): Promise<Database> {
+  const database = await openWithSchema('search.db', SCHEMA, { isDerived: true });
+  const [row] = await database.queryRows<{ auto_vacuum: number }>('PRAGMA auto_vacuum');
+  // Otherwise the file keeps the pages that a merge of segments has freed.
+  if (row?.auto_vacuum === 0) await database.executeScript('PRAGMA auto_vacuum = FULL; VACUUM');
+  return database;
+}
+
+export const indexDatabase = createLazyDatabase(openIndexDatabase);
 
 export interface Candidate {
   bookId: string;
   sectionIndexes: number[];
 }
 
-function createBlockRows(section: SectionText, firstRowId: number): [rowId: number, terms: string][] {
+function createBlockRows(section: SectionText, firstRowId: number): BlockRow[] {
   const terms = splitTerms(foldSection(section).text);
   const termCount = Math.max(MIN_BLOCK_TERM_COUNT, Math.ceil(terms.length / ROWS_PER_SECTION));
   return Array.from({ length: Math.ceil(terms.length / termCount) }, (_, index) => [
@@ -76,22 +87,28 @@ export async function createIndexWriter(bookId: string) {
     [bookId],
   );
   const { bookKey } = getItemAt(rows, 0);
+  const bufferedRows: BlockRow[] = [];
+  const flushRows = () =>
+    database.runStatement(
+      `INSERT INTO blocks (rowid, terms) SELECT value ->> 0, value ->> 1 FROM json_each(?)
+       WHERE EXISTS (SELECT 1 FROM indexedBooks WHERE bookKey = ?)`,
+      [JSON.stringify(bufferedRows.splice(0)), bookKey],
+    );
   return {
-    addSections(sections: SectionText[], startSectionIndex: number): Promise<void> {
-      const blockRows = sections.flatMap((section, index) =>
-        createBlockRows(section, bookKey * ROWS_PER_BOOK + (startSectionIndex + index) * ROWS_PER_SECTION),
-      );
-      return database.runStatement(
-        `INSERT INTO blocks (rowid, terms) SELECT value ->> 0, value ->> 1 FROM json_each(?)
-         WHERE EXISTS (SELECT 1 FROM indexedBooks WHERE bookKey = ?)`,
-        [JSON.stringify(blockRows), bookKey],
-      );
+    async addSections(sections: SectionText[], startSectionIndex: number): Promise<void> {
+      for (const [index, section] of sections.entries()) {
+        const firstRowId = bookKey * ROWS_PER_BOOK + (startSectionIndex + index) * ROWS_PER_SECTION;
+        bufferedRows.push(...createBlockRows(section, firstRowId));
+      }
+      if (bufferedRows.length >= MAX_BUFFERED_ROW_COUNT) await flushRows();
     },
-    markComplete: (textVersion: string) =>
-      database.runStatement('UPDATE indexedBooks SET textVersion = ? WHERE bookKey = ?', [
+    async markComplete(textVersion: string): Promise<void> {
+      await flushRows();
+      await database.runStatement('UPDATE indexedBooks SET textVersion = ? WHERE bookKey = ?', [
         textVersion,
         bookKey,
-      ]),
+      ]);
+    },
   };
 }
 
