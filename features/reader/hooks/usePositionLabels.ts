@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { getPageCount, getPageIndex, type BookManifest } from '@/books/manifest';
@@ -7,9 +8,7 @@ import { findTocIndex } from '@/books/toc';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useReaderSession } from '@/services/reading/session';
 
-type Translate = ReturnType<typeof useTranslation>['t'];
-
-export function describePosition(t: Translate, manifest: BookManifest, position: TextPosition) {
+export function describePosition(t: TFunction, manifest: BookManifest, position: TextPosition) {
   const pageNumber = getPageIndex(manifest, position) + 1;
   const label = getPageLabel(manifest, position);
   const page = t('reader.pagePosition', { pageNumber, pageCount: getPageCount(manifest) });
