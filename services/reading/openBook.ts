@@ -6,11 +6,36 @@ import { findBook, type Book } from '@/services/library/books';
 import { navigation } from '@/services/navigation';
 import { logError } from '@/utils/logging';
 
-import { flushProgress } from './progress';
+import { flushProgress, recordBookOpened } from './progress';
+import { useIsReaderFocused } from './readerFocus';
 import { activateBookPrefs } from './readingPrefs';
 import { updateSession, useReaderSession } from './session';
 
+/** The Back action needs the Reader route, so a slow book does not postpone it for longer than this. */
+const MAX_NAVIGATION_DELAY_MS = 400;
+
 let nextSessionId = 0;
+
+/** Navigating and updating the book re-render the screens below the reader, which would delay its first page. */
+function finishOpeningAfterPaint(sessionId: number, book: Book): void {
+  let hasNavigated = false;
+  const timeout = setTimeout(navigateToReader, MAX_NAVIGATION_DELAY_MS);
+
+  function navigateToReader(): void {
+    if (!hasNavigated) navigation.navigate('Reader', undefined, { pop: true });
+    hasNavigated = true;
+  }
+
+  const unsubscribe = useReaderSession.subscribe(({ session }) => {
+    const isCurrent = session?.id === sessionId;
+    if (isCurrent && !session.hasPainted) return;
+    unsubscribe();
+    clearTimeout(timeout);
+    if (!isCurrent) return;
+    navigateToReader();
+    recordBookOpened(book);
+  });
+}
 
 export async function loadSavedPosition(book: Book): Promise<TextPosition> {
   await flushProgress();
@@ -40,5 +65,6 @@ export function openBook(book: Book, targetPosition?: TextPosition): void {
       progress: book.progress,
     },
   });
-  navigation.navigate('Reader', undefined, { pop: true });
+  useIsReaderFocused.setState(true);
+  finishOpeningAfterPaint(id, book);
 }

@@ -5,7 +5,9 @@ import type { TextPosition } from '@/books/text/types';
 import type { Book } from '@/services/library/books';
 import type { LocationReport } from '@/webview/reader/protocol';
 
-import { flushProgress, recordBookOpened, scheduleProgressSave } from './progress';
+import { flushProgress, scheduleProgressSave } from './progress';
+
+const FIRST_PAINT_DELAY_MS = 80;
 
 /** One opening of a book in the reader. */
 export interface ReaderSession {
@@ -19,6 +21,8 @@ export interface ReaderSession {
   /** Null until a page is displayed. */
   readonly report: LocationReport | null;
   readonly progress: number;
+  /** True once the first page has had time to paint. Work that the page does not need waits for it. */
+  readonly hasPainted?: boolean;
   /** The reader offers a return to the origin of this jump. */
   readonly lastJump?: { readonly origin: TextPosition; readonly target: TextPosition };
 }
@@ -44,7 +48,7 @@ export function reportLocation(sessionId: number, report: LocationReport): void 
   updateSession(sessionId, { status: 'ready', position: report.position, report, progress });
 
   const isFirstReport = session.report === null;
-  if (isFirstReport) recordBookOpened(book);
+  if (isFirstReport) setTimeout(() => updateSession(sessionId, { hasPainted: true }), FIRST_PAINT_DELAY_MS);
   if (report.cause === 'turn' || report.cause === 'jump' || (isFirstReport && book.location === '')) {
     scheduleProgressSave({ book, position: report.position, progress });
   }

@@ -17,22 +17,23 @@ import { TopBar } from './TopBar';
 export function ReaderControls() {
   const { isDark } = useTheme();
   const status = useReaderSession(({ session }) => session?.status);
+  const hasPainted = useReaderSession(({ session }) => session?.hasPainted);
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const hasOpenOverlay = useHasOpenOverlay();
   useScreenPrefs();
   useVolumeKeyPaging(status === 'ready' && !hasOpenOverlay);
 
   useEffect(() => {
-    if (status === 'ready' && !hasOpenOverlay)
+    if (hasPainted && !hasOpenOverlay)
       readerPage.focusPage().catch((error: unknown) => logError('focusPage', error));
-  }, [status, hasOpenOverlay, areBarsVisible]);
+  }, [hasPainted, hasOpenOverlay, areBarsVisible]);
 
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {status === 'loading' && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
-      {status === 'ready' && areBarsVisible && <TopBar />}
+      {status === 'ready' && hasPainted && areBarsVisible && <TopBar />}
       <ReaderPanelHost />
     </>
   );

@@ -25,7 +25,9 @@ export function ReaderLayer() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsReaderFocused();
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
-  const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
+  const isBookDisplayed =
+    useReaderSession(({ session }) => session?.status === 'ready' && session.hasPainted === true) &&
+    isFocused;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 

@@ -84,11 +84,11 @@ export function startPaceTracker(): void {
   });
   useReaderSession.subscribe(({ session }, { session: previousSession }) => {
     if (session?.id !== previousSession?.id) useBookLength.setState({ length: null });
-    if (!session?.report || session.report === previousSession?.report) return;
-    if (!previousSession?.report)
+    if (session?.hasPainted && !previousSession?.hasPainted)
       measureBookLength(session).catch((error: unknown) =>
         logError(`measureBookLength(${session.book.id})`, error),
       );
-    recordReport(session.book, session.report);
+    if (session?.report && session.report !== previousSession?.report)
+      recordReport(session.book, session.report);
   });
 }
