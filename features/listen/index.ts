@@ -37,5 +37,6 @@ export const listenFeature: FeatureDescriptor = {
     },
   ],
   bookCleanupTasks: [stopReadingBook],
+  bookTextChangeTasks: [stopReadingBook],
   startupTasks: [observePlayerInputs, startPageFollower],
 };

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { START_POSITION } from '@/books/text/positions';
 import type { TextPosition } from '@/books/text/types';
 import { findTocIndex } from '@/books/toc';
+import { trackActiveWork } from '@/services/activeWork';
 import { trackEvent } from '@/services/analytics';
 import { resolveLocation } from '@/services/content/locations';
 import { loadManifest } from '@/services/content/preparedFiles';
@@ -105,7 +106,7 @@ async function runJob(translation: Translation, signal: AbortSignal): Promise<vo
   // Translation is suspended when the screen locks.
   const releaseWakeLock = getAdapter('wakeLock').acquireLock('translation');
   try {
-    await translateWithProgress(translation, signal);
+    await trackActiveWork(translateWithProgress(translation, signal));
   } catch (error) {
     if (signal.aborted) await updateTranslation(translation.id, { state: 'paused' }).catch(showErrorToast);
     else await recordFailure(translation.id, error);
