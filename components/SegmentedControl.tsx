@@ -33,7 +33,7 @@ export function SegmentedControl<const Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 flex-1 p-1"
+            className="min-h-11 shrink grow p-1"
           >
             <View className={`grow justify-center rounded-[9px] px-1 py-1 ${isSelected ? 'bg-primary' : ''}`}>
               <Text variant="label" color={isSelected ? 'on-primary' : 'secondary'} className="text-center">

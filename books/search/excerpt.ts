@@ -4,6 +4,8 @@ import type { SectionText } from '@/books/text/types';
 
 const LENGTH_BEFORE = 40;
 const LENGTH_AFTER = 100;
+/** CJK characters take twice the width, so fewer of them may precede a match that must stay visible. */
+const WIDE_CHARACTER = /[\u3000-\u9fff\uac00-\ud7af]/;
 /** A truncated word, or half of a surrogate pair in text without spaces. */
 const LEADING_FRAGMENT = /^\S{0,20} |^[\udc00-\udfff]/;
 const TRAILING_FRAGMENT = / \S{0,20}$|[\ud800-\udbff]$/;
@@ -19,7 +21,8 @@ function getSingleLine(section: SectionText, start: number, end: number): string
 }
 
 function getTextBefore(section: SectionText, offset: number): string {
-  const start = Math.max(offset - LENGTH_BEFORE, 0);
+  const isWide = WIDE_CHARACTER.test(section.text.charAt(offset));
+  const start = Math.max(offset - (isWide ? LENGTH_BEFORE / 2 : LENGTH_BEFORE), 0);
   const text = getSingleLine(section, start, offset);
   return start === 0 ? text.trimStart() : `…${text.replace(LEADING_FRAGMENT, '')}`;
 }

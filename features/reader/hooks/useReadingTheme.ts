@@ -10,8 +10,8 @@ export function useReadingTheme() {
   const interfaceTheme = createTheme(name === 'sepia' ? 'light' : name, {
     background: colors.page,
     surface: colors.bar,
-    // The two appended hexadecimal digits are an alpha value.
-    'surface-variant': `${colors.text}14`,
+    // The two appended hexadecimal digits are an alpha value. A darker field would fail 4.5:1 for muted text.
+    'surface-variant': `${colors.text}${colors.isDark ? '14' : '09'}`,
     divider: `${colors.text}26`,
     outline: colors.muted,
     foreground: colors.text,
