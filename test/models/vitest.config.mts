@@ -8,5 +8,6 @@ export default defineConfig({
     include: ['test/models/*.test.ts'],
     globalSetup: 'test/models/buildReference.ts',
     testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 });
