@@ -97,6 +97,7 @@ describe.each(['kill', 'full disk'])('after a %s at any write', { timeout: TIMEO
       books: [],
       annotations: [],
       readingSessions: [],
+      translations: [],
       hashesByPath: {},
       collections: [{ ...oldState.collections[0], bookIds: [] }],
     };
