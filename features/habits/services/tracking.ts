@@ -62,7 +62,8 @@ function countPages(session: ReaderSession | null, previousSession: ReaderSessio
 export function trackReading(): void {
   useReaderSession.subscribe(({ session }, previousState) => {
     countPages(session, previousState.session);
-    updateReadingActivity();
+    const isFirstPaint = session?.hasPainted && !previousState.session?.hasPainted;
+    if (!isFirstPaint) updateReadingActivity();
   });
   useIsReaderFocused.subscribe(updateReadingActivity);
   useSelection.subscribe(updateReadingActivity);
