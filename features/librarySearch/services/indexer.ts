@@ -107,5 +107,5 @@ export function startIndexer(): void {
   useReaderSession.subscribe(({ session }) => {
     if (!session) scheduleIndexUpdate();
   });
-  scheduleIndexUpdate();
+  if (useBookStore.getState().books.length > 0) scheduleIndexUpdate();
 }
