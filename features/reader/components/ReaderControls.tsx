@@ -33,7 +33,7 @@ export function ReaderControls() {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {status === 'loading' && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
-      {status === 'ready' && hasPainted && areBarsVisible && <TopBar />}
+      {status === 'ready' && areBarsVisible && <TopBar />}
       <ReaderPanelHost />
     </>
   );

@@ -25,9 +25,8 @@ export function ReaderLayer() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsReaderFocused();
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
-  const isBookDisplayed =
-    useReaderSession(({ session }) => session?.status === 'ready' && session.hasPainted === true) &&
-    isFocused;
+  const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
+  const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 
@@ -48,7 +47,7 @@ export function ReaderLayer() {
           <View collapsable={false} className="flex-1">
             <PageWebView connection={readerConnection} accessibilityLabel={t('reader.page')} />
             <NativePdfSurface />
-            {isBookDisplayed && <ContributedViews extensionPoint="readerOverlays" />}
+            {showsContributions && <ContributedViews extensionPoint="readerOverlays" />}
           </View>
           <PositionLine />
         </View>
@@ -58,7 +57,7 @@ export function ReaderLayer() {
         className={areBarsVisible ? 'bg-surface' : 'bg-background'}
         style={{ paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
-        {isBookDisplayed && <ContributedViews extensionPoint="readerDockedBars" />}
+        {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
       {isFocused && <ReaderControls />}
     </ThemedView>
