@@ -17,6 +17,7 @@ import { historyRecordTypes } from '@/features/habits/services/backupRecords';
 import { writeSession } from '@/features/habits/services/queries';
 import { importFile } from '@/features/import/services/importFile';
 import { translationRecordType } from '@/features/translate/services/backupRecords';
+import { deleteBookTranslations } from '@/features/translate/services/deletion';
 import { insertTranslation, updateTranslation } from '@/features/translate/services/translations';
 import { waitForPreparation } from '@/services/content/preparationQueue';
 import { closeLibraryDatabase, getDatabase } from '@/services/database';
@@ -63,7 +64,7 @@ export async function copyInstallation(sourceName, destinationName) {
 export function setUpInstallations() {
   beforeEach(async () => {
     temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'leafkeep-test-'));
-    registerFeatures([{ backupRecordTypes: RECORD_TYPES }]);
+    registerFeatures([{ backupRecordTypes: RECORD_TYPES, bookCleanupTasks: [deleteBookTranslations] }]);
     await startInstallation('first');
   });
   afterEach(async () => {
