@@ -12,10 +12,13 @@ function listStrings(tree) {
 const igboStrings = new Set(listStrings(ig));
 const englishStrings = new Set(listStrings(en).filter((text) => !igboStrings.has(text)));
 
-/** Returns each text and label of the interface, visible or not, that equals an English string. */
+/**
+ * Returns each text and label of the interface, visible or not, that equals an English string.
+ * Book titles in the catalogue are excluded, because one of them is also a subject label.
+ */
 async function findEnglishStrings(page) {
   const texts = await page
-    .locator('#root *')
+    .locator('#root :not([data-testid="catalogue-item"] *)')
     .evaluateAll((elements) => elements.flatMap((element) => [element.textContent, element.ariaLabel]));
   return [...new Set(texts)].filter((text) => englishStrings.has(text));
 }
