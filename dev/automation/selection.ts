@@ -11,6 +11,7 @@ function listBookFrames(page: Page): Frame[] {
 
 /** Runs in a frame. Returns the box of the first displayed `word` in the coordinates of the app. */
 function measureWord(word: string) {
+  if (window.frameElement?.checkVisibility({ visibilityProperty: true }) === false) return null;
   const walker = document.createTreeWalker(document.documentElement, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const offset = node.nodeValue?.indexOf(word) ?? -1;
