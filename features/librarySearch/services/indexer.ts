@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import type { BookManifest } from '@/books/manifest';
-import { CACHE_VERSION_NAME, getBookPaths } from '@/books/storageLayout';
+import { CACHE_VERSION_NAME, getBookPaths, PREPARED_ROOT } from '@/books/storageLayout';
 import { waitForPreparation } from '@/services/content/preparationQueue';
 import { getAdapter } from '@/services/device';
 import { findBook, useBookStore, type Book } from '@/services/library/books';
@@ -55,23 +55,29 @@ async function indexBook(book: Book): Promise<boolean> {
   return true;
 }
 
+/** Lists the prepared directory once, so that an unprepared book costs no file system call. */
+async function listPendingBooks(textVersions: ReadonlyMap<string, string | null>): Promise<Book[]> {
+  const staleBooks = useBookStore
+    .getState()
+    .books.filter((book) => !skippedBooks.has(book) && textVersions.get(book.id) !== getTextVersion(book));
+  if (staleBooks.length === 0) return [];
+  const preparedIds = new Set(
+    (await getAdapter('files').listDirectory(PREPARED_ROOT)).map(({ name }) => name),
+  );
+  return staleBooks.filter(({ id }) => preparedIds.has(id));
+}
+
 /** Indexes every book that is new or changed, and removes the books that are no longer in the library. */
 export function updateIndex(): Promise<void> {
   return enqueueTask(async () => {
     const textVersions = await loadTextVersions();
-    const listPendingBooks = () =>
-      useBookStore
-        .getState()
-        .books.filter(
-          (book) => !skippedBooks.has(book) && textVersions.get(book.id) !== getTextVersion(book),
-        );
-    useIndexStatus.setState({ pendingBookCount: listPendingBooks().length });
+    useIndexStatus.setState({ pendingBookCount: (await listPendingBooks(textVersions)).length });
     await waitForPreparation();
 
     const bookIds = new Set(useBookStore.getState().books.map(({ id }) => id));
     for (const bookId of textVersions.keys()) if (!bookIds.has(bookId)) await removeFromIndex(bookId);
 
-    const pendingBooks = listPendingBooks();
+    const pendingBooks = await listPendingBooks(textVersions);
     for (const [index, book] of pendingBooks.entries()) {
       useIndexStatus.setState({ pendingBookCount: pendingBooks.length - index });
       const isIndexed = await indexBook(book).catch((error: unknown) => {
