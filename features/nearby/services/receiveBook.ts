@@ -10,7 +10,12 @@ import { downloadFiles, type ReceiveOptions, type Sender } from './receiver';
 /** Replaces the details and the cover that the import read from the file with the sender's. */
 async function applyOffer(book: Book, offer: Offer, directory: string): Promise<void> {
   const { title, author, language, fileSizes } = offer;
-  await updateBook(book.id, { title, author, language: normalizeLanguageTag(language) ?? book.language });
+  await updateBook(book.id, {
+    title,
+    author,
+    language: normalizeLanguageTag(language) ?? book.language,
+    updatedAt: Date.now(),
+  });
   if (fileSizes.cover === 0 || fileSizes.thumbnail === 0) return;
 
   const files = getAdapter('files');
