@@ -139,7 +139,11 @@ export class Scroller implements SectionNavigator {
   }
 
   private scheduleReport(): void {
-    this.reportTimeout ??= window.setTimeout(() => this.reportScroll(), REPORT_INTERVAL_MS);
+    this.reportTimeout ??= window.setTimeout(() => {
+      // The report consumes an offset whose scroll event may still be pending, and that event is then ignored.
+      this.handleScroll();
+      this.reportScroll();
+    }, REPORT_INTERVAL_MS);
   }
 
   private reportScroll(): void {
