@@ -2,6 +2,8 @@ import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
 
 import type { AudioOutput } from '@/services/device/audio';
 
+import { PlaylistWindow } from './playlistWindow';
+
 /** A track is one sentence, so its duration and a scrubber would be misleading. */
 const LOCK_SCREEN_OPTIONS = { showNextTrack: true, showPreviousTrack: true, isLiveStream: true };
 
@@ -14,20 +16,24 @@ export const audio: AudioOutput = {
       interruptionMode: 'doNotMixPersistent',
     });
     const playlist = createAudioPlaylist();
-    const subscription = playlist.addListener('playlistStatusUpdate', (status) =>
+    const playlistWindow = new PlaylistWindow(playlist);
+    const subscription = playlist.addListener('playlistStatusUpdate', (status) => {
+      if (playlistWindow.isStaleStatus(status)) return;
+      const trackIndex = playlistWindow.startIndex + status.currentIndex;
+      playlistWindow.removePlayedTracks(status);
       onStatus({
-        trackIndex: status.currentIndex,
+        trackIndex,
         elapsedSeconds: status.currentTime,
         isPlaying: status.playing,
         // Android also reports a finish when the playlist is cleared.
         hasFinished: status.didJustFinish && status.trackCount > 0,
-      }),
-    );
+      });
+    });
     let isOnLockScreen = false;
     return {
       addTrack: (uri) => playlist.add({ uri }),
-      clearTracks: () => playlist.clear(),
-      skipToTrack: (trackIndex) => playlist.skipTo(trackIndex),
+      clearTracks: () => playlistWindow.clearTracks(),
+      skipToTrack: (trackIndex) => playlist.skipTo(trackIndex - playlistWindow.startIndex),
       setPlaying: (isPlaying) => (isPlaying ? playlist.play() : playlist.pause()),
       setRate(rate) {
         playlist.playbackRate = rate;

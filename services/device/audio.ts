@@ -17,6 +17,7 @@ export interface LockScreenMetadata {
 export interface Playlist {
   addTrack(uri: string): void;
   clearTracks(): void;
+  /** `trackIndex` counts from the last `clearTracks`. See `RETAINED_TRACK_COUNT` for its lower limit. */
   skipToTrack(trackIndex: number): void;
   setPlaying(isPlaying: boolean): void;
   /** `rate` is at most `MAX_PLAYBACK_RATE`. */
@@ -26,6 +27,8 @@ export interface Playlist {
 }
 
 export const MAX_PLAYBACK_RATE = 2;
+/** The number of tracks before the latest played one that can be played again. */
+export const RETAINED_TRACK_COUNT = 10;
 
 export interface AudioOutput {
   /**

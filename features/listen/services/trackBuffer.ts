@@ -1,6 +1,7 @@
 import { splitPhrases, type Phrase } from '@/books/speech/phrases';
 import type { Utterance } from '@/books/speech/utterances';
 import { getAdapter } from '@/services/device';
+import { RETAINED_TRACK_COUNT } from '@/services/device/audio';
 import { sumBy } from '@/utils/arrays';
 import { createDeferred } from '@/utils/deferred';
 import { logError } from '@/utils/logging';
@@ -17,8 +18,6 @@ const FOREGROUND_BUFFER_SECONDS = 180;
 const BACKGROUND_BUFFER_SECONDS = 40;
 const MIN_TRACKS_AHEAD = 3;
 const MAX_TRACKS_AHEAD = 60;
-/** The lock screen's previous button replays these files. */
-const RETAINED_TRACK_COUNT = 10;
 const SENTENCE_PAUSE_SECONDS = 0.25;
 const PARAGRAPH_PAUSE_SECONDS = 0.6;
 

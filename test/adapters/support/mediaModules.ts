@@ -1,6 +1,8 @@
 // The native modules of expo-audio, expo-speech, expo-network and onnxruntime-react-native.
 import { EventEmitter } from 'node:events';
 
+import { Platform } from 'react-native';
+
 class NativeEmitter extends EventEmitter {
   addListener(eventName, listener) {
     this.on(eventName, listener);
@@ -8,9 +10,14 @@ class NativeEmitter extends EventEmitter {
   }
 }
 
+/** Each change queues a status event, which JavaScript receives at `deliverEvents`. */
 class AudioPlaylist extends NativeEmitter {
-  add = jest.fn();
-  clear = jest.fn();
+  sources = [];
+  currentIndex = 0;
+  playing = false;
+  /** The number of times that a playing track was stopped or restarted. */
+  interruptionCount = 0;
+  queuedStatuses = [];
   destroy = jest.fn();
   release = jest.fn();
   setActiveForLockScreen = jest.fn();
@@ -19,6 +26,31 @@ class AudioPlaylist extends NativeEmitter {
   constructor() {
     super();
     audioModule.latestPlaylist = this;
+  }
+
+  updateState(changes) {
+    const { sources, currentIndex, playing } = Object.assign(this, changes);
+    this.queuedStatuses.push({ trackCount: sources.length, currentIndex, playing, currentTime: 0 });
+  }
+
+  deliverEvents() {
+    while (this.queuedStatuses.length > 0) this.emit('playlistStatusUpdate', this.queuedStatuses.shift());
+  }
+
+  add = (source) => this.updateState({ sources: [...this.sources, source] });
+  skipTo = (currentIndex) => this.updateState({ currentIndex });
+  play = () => this.updateState({ playing: true });
+
+  clear() {
+    this.interruptionCount++;
+    this.updateState({ sources: [], currentIndex: 0, playing: false });
+  }
+
+  /** Supports only an `index` below `currentIndex`. */
+  remove(index) {
+    if (Platform.OS === 'ios') this.interruptionCount++;
+    this.sources.splice(index, 1);
+    this.updateState({ currentIndex: this.currentIndex - 1 });
   }
 }
 
