@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { resolveOutlineOffsets } from '@/books/pdf/outlineOffsets';
 import { CACHE_VERSION_NAME } from '@/books/storageLayout';
 import { containsLetter } from '@/books/text/characters';
 import { getDatabase } from '@/services/database';
@@ -8,18 +9,23 @@ import { findBook, updateBook, type Book } from '@/services/library/books';
 import { scheduleTask } from '@/services/scheduler';
 import { logError } from '@/utils/logging';
 
-import { loadManifest, loadTextChunk, prepareEpub } from './preparedFiles';
+import { loadManifest, loadTextChunk, prepareEpub, saveManifest } from './preparedFiles';
 import { deleteAllUnpackedBooks, evictUnpackedBooks, recordUnpackedSize } from './unpackedBooks';
 
 const enqueueTask = pLimit(1);
+const pendingBookIds = new Set<string>();
 
 /** Each chunk is a separate file, so an interrupted run resumes at the first missing chunk. */
 async function preparePdf(book: Book): Promise<void> {
   let hasTextLayer = false;
-  for (const chunkIndex of (await loadManifest(book)).chunkStartIndexes.keys()) {
+  const manifest = await loadManifest(book);
+  let { toc } = manifest;
+  for (const [chunkIndex, startPageIndex] of manifest.chunkStartIndexes.entries()) {
     const pages = await scheduleTask('indexing', () => loadTextChunk(book, chunkIndex));
     hasTextLayer ||= pages.some(({ text }) => containsLetter(text));
+    toc = resolveOutlineOffsets(toc, pages, startPageIndex);
   }
+  if (toc.length > 0) await saveManifest(book, { ...manifest, toc });
   await updateBook(book.id, { hasTextLayer });
 }
 
@@ -40,7 +46,14 @@ async function prepareBook(bookId: string): Promise<void> {
 
 /** Prepares the book in the background. After a failure, the first read of a missing file retries. */
 export function enqueuePreparation(bookId: string): void {
-  enqueueTask(() => prepareBook(bookId)).catch((error: unknown) => logError(`prepareBook(${bookId})`, error));
+  pendingBookIds.add(bookId);
+  enqueueTask(() => prepareBook(bookId).finally(() => pendingBookIds.delete(bookId))).catch(
+    (error: unknown) => logError(`prepareBook(${bookId})`, error),
+  );
+}
+
+export function isPreparationPending(bookId: string): boolean {
+  return pendingBookIds.has(bookId);
 }
 
 /** Resolves once every book enqueued so far has been processed. */

@@ -95,6 +95,15 @@ export function loadManifest(book: Book): Promise<BookManifest> {
   );
 }
 
+/** Replaces the file by a rename, because the reader page may be reading it. */
+export async function saveManifest(book: Book, manifest: BookManifest): Promise<void> {
+  const path = getBookPaths(book.id).manifest;
+  const json = JSON.stringify(manifest);
+  await getAdapter('files').writeFile(`${path}.partial`, json);
+  await getAdapter('files').movePath(`${path}.partial`, path);
+  parsedFiles.set(path, manifest, { size: json.length });
+}
+
 /** Returns the text of the sections from `manifest.chunkStartIndexes[chunkIndex]` to the next chunk. */
 export function loadTextChunk(book: Book, chunkIndex: number): Promise<SectionText[]> {
   return loadPreparedFile(getBookPaths(book.id).getTextChunk(chunkIndex), () =>
