@@ -49,27 +49,24 @@ function BookResultCard({ result }: { result: BookResult }) {
   );
 }
 
-function IndexingNotice() {
-  const { t } = useTranslation();
-  const bookCount = useIndexStatus((status) => status.pendingBookCount);
-  return bookCount > 0 && <Banner variant="info" message={t('librarySearch.indexing', { bookCount })} />;
-}
-
 function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const [maxBookCount, setMaxBookCount] = useState(RESULT_PAGE_SIZE);
   const { status, results } = useLibrarySearch(query, maxBookCount);
+  const pendingBookCount = useIndexStatus((indexStatus) => indexStatus.pendingBookCount);
   return (
     <View className="gap-3 px-1.5 pb-4 pt-2">
       <Text role="heading" variant="sheet-title">
         {t('librarySearch.title')}
       </Text>
-      <IndexingNotice />
+      {pendingBookCount > 0 && (
+        <Banner variant="info" message={t('librarySearch.indexing', { bookCount: pendingBookCount })} />
+      )}
       {results.map((result) => (
         <BookResultCard key={result.book.id} result={result} />
       ))}
       {status === 'searching' && <Text color="secondary">{t('search.searching')}</Text>}
-      {status === 'done' && results.length === 0 && (
+      {status === 'done' && results.length === 0 && pendingBookCount === 0 && (
         <Text color="secondary">{t('librarySearch.noMatches')}</Text>
       )}
       {status === 'failed' && <Banner variant="error" message={t('common.actionFailed')} />}

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { BookManifest } from '@/books/manifest';
 import { CACHE_VERSION_NAME, getBookPaths, PREPARED_ROOT } from '@/books/storageLayout';
-import { waitForPreparation } from '@/services/content/preparationQueue';
+import { isPreparationPending } from '@/services/content/preparationQueue';
 import { getAdapter } from '@/services/device';
 import { findBook, useBookStore, type Book } from '@/services/library/books';
 import { getSession, useReaderSession } from '@/services/reading/session';
@@ -15,8 +15,10 @@ import { createIndexWriter, loadTextVersions, removeFromIndex } from './searchIn
 
 /** Keeps indexing away from the start of the app and from a running series of imports. */
 const UPDATE_DELAY_MS = 2000;
+/** A displayed search runs again at most this often during a long update. */
+const REVISION_INTERVAL_MS = 2000;
 
-/** `revision` increases after each update that added a book. */
+/** `revision` increases when books have been added to the index. */
 export const useIndexStatus = create(() => ({ pendingBookCount: 0, revision: 0 }));
 
 const enqueueTask = pLimit(1);
@@ -64,38 +66,44 @@ async function listPendingBooks(textVersions: ReadonlyMap<string, string | null>
   const preparedIds = new Set(
     (await getAdapter('files').listDirectory(PREPARED_ROOT)).map(({ name }) => name),
   );
-  return staleBooks.filter(({ id }) => preparedIds.has(id));
+  return staleBooks.filter(({ id }) => preparedIds.has(id) || isPreparationPending(id));
 }
 
-/** Indexes every book that is new or changed, and removes the books that are no longer in the library. */
+/** Indexes every prepared book that is new or changed, and removes those that left the library. */
 export function updateIndex(): Promise<void> {
   return enqueueTask(async () => {
     const textVersions = await loadTextVersions();
-    useIndexStatus.setState({ pendingBookCount: (await listPendingBooks(textVersions)).length });
-    await waitForPreparation();
-
     const bookIds = new Set(useBookStore.getState().books.map(({ id }) => id));
     for (const bookId of textVersions.keys()) if (!bookIds.has(bookId)) await removeFromIndex(bookId);
 
     const pendingBooks = await listPendingBooks(textVersions);
-    for (const [index, book] of pendingBooks.entries()) {
-      useIndexStatus.setState({ pendingBookCount: pendingBooks.length - index });
+    const preparedBooks = pendingBooks.filter(({ id }) => !isPreparationPending(id));
+    useIndexStatus.setState({ pendingBookCount: pendingBooks.length });
+    let revisionTime = Date.now();
+    for (const [index, book] of preparedBooks.entries()) {
       const isIndexed = await indexBook(book).catch((error: unknown) => {
         if (findBook(book.id)) logError(`indexBook(${book.id})`, error);
       });
       if (!isIndexed) skippedBooks.add(book);
+      if (index + 1 < preparedBooks.length && Date.now() - revisionTime < REVISION_INTERVAL_MS) continue;
+      revisionTime = Date.now();
+      useIndexStatus.setState(({ revision }) => ({
+        pendingBookCount: pendingBooks.length - index - 1,
+        revision: revision + 1,
+      }));
     }
-    useIndexStatus.setState(({ revision }) => ({
-      pendingBookCount: 0,
-      revision: pendingBooks.length > 0 ? revision + 1 : revision,
-    }));
   });
 }
 
 export function requestIndexUpdate(): void {
   // An update that has not started yet will see the current books.
   if (enqueueTask.pendingCount > 0 || getSession()) return;
-  updateIndex().catch((error: unknown) => logError('updateIndex', error));
+  updateIndex()
+    .then(() => {
+      // The remaining books are still being prepared.
+      if (useIndexStatus.getState().pendingBookCount > 0) scheduleIndexUpdate();
+    })
+    .catch((error: unknown) => logError('updateIndex', error));
 }
 
 function scheduleIndexUpdate(): void {

@@ -1,16 +1,19 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
-import { updateIndex } from '@/features/librarySearch/services/indexer';
+import { updateIndex, useIndexStatus } from '@/features/librarySearch/services/indexer';
 import {
   createIndexWriter,
   findCandidates,
   indexDatabase,
 } from '@/features/librarySearch/services/searchIndex';
 import { searchLibrary } from '@/features/librarySearch/services/searchLibrary';
+import { enqueuePreparation } from '@/services/content/preparationQueue';
 import { deleteBooks } from '@/services/library/deleteBooks';
+import { converter } from '@/services/pages/converter';
 import { useReaderSession } from '@/services/reading/session';
+import { createDeferred } from '@/utils/deferred';
 
 import { createEpub, createPdf } from '../../support/books';
 import { importBook, setUpTemporaryLibrary } from '../../support/library';
@@ -62,6 +65,20 @@ test('a partly indexed book is indexed again', async () => {
   await createIndexWriter(book.id);
 
   expect(await findExcerpts('gulls')).toHaveLength(1);
+});
+
+test('a prepared book is indexed while another one is being prepared', async () => {
+  const preparedBook = await importText('gulls');
+  const pendingBook = await importText('more gulls');
+  const preparation = createDeferred();
+  vi.spyOn(converter, 'prepareEpub').mockReturnValueOnce(preparation.promise);
+  enqueuePreparation(pendingBook.id);
+
+  await updateIndex();
+  preparation.resolve({ hasTextLayer: true });
+
+  expect(await findCandidates('gulls')).toMatchObject([{ bookId: preparedBook.id }]);
+  expect(useIndexStatus.getState().pendingBookCount).toBe(1);
 });
 
 test('indexing waits while a book is open', async () => {
