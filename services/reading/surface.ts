@@ -48,12 +48,12 @@ export async function revealPosition(position: TextPosition): Promise<void> {
   await activeSurface?.goToPosition(position).catch(showErrorToast);
 }
 
-/** Jumps to `target` and offers a return. Consecutive jumps, as through search results, keep the first origin. */
-export async function goToPosition(target: TextPosition): Promise<void> {
+/** Jumps to `target` and offers a return to `origin`. By default, consecutive jumps keep the first origin. */
+export async function goToPosition(target: TextPosition, origin?: TextPosition): Promise<void> {
   const session = getSession();
   if (session?.position) {
     const { lastJump } = session;
-    const origin = lastJump && isDisplayed(session, lastJump.target) ? lastJump.origin : session.position;
+    origin ??= lastJump && isDisplayed(session, lastJump.target) ? lastJump.origin : session.position;
     updateSession(session.id, { lastJump: { origin, target } });
   }
   await revealPosition(target);

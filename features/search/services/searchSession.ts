@@ -1,7 +1,8 @@
 import { createSearchPattern } from '@/books/search/matching';
 import { trackEvent } from '@/services/analytics';
 import type { Book } from '@/services/library/books';
-import { goToPosition, revealPosition } from '@/services/reading/surface';
+import { getSession } from '@/services/reading/session';
+import { goToPosition } from '@/services/reading/surface';
 import { getItemAt } from '@/utils/arrays';
 import { logError } from '@/utils/logging';
 
@@ -49,11 +50,11 @@ export function endSearch(): void {
   useSearchStore.setState(useSearchStore.getInitialState());
 }
 
-/** Only the first jump of a search is recorded, so that the reader can return to where the search began. */
+/** Every match of a search offers a return to where that search began. */
 export function showMatch(match: SearchMatch): void {
-  const moveToPosition = useSearchStore.getState().activeMatch ? revealPosition : goToPosition;
+  const origin = useSearchStore.getState().activeMatch ? getSession()?.lastJump?.origin : undefined;
   useSearchStore.setState({ activeMatch: match, isSheetOpen: false });
-  void moveToPosition(match.range.start);
+  void goToPosition(match.range.start, origin);
 }
 
 /** Wraps around at both ends of the book. */

@@ -1,9 +1,10 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { MAX_MATCH_COUNT } from '@/features/search/services/searchBook';
 import { endSearch, runSearch, showAdjacentMatch, showMatch } from '@/features/search/services/searchSession';
 import { useSearchStore } from '@/features/search/store';
 import { loadRangeText } from '@/services/content/bookText';
+import { getSession, updateSession, useReaderSession } from '@/services/reading/session';
 
 import { createChapterBody, createEpub, createPdf } from '../../support/books';
 import { importBook, setUpTemporaryLibrary } from '../../support/library';
@@ -74,6 +75,20 @@ test('runSearch stops at MAX_MATCH_COUNT', async () => {
   await runSearch(book, 'a');
 
   expect(useSearchStore.getState().matches).toHaveLength(MAX_MATCH_COUNT);
+});
+
+test('stepping through matches keeps the return to where the search began', async () => {
+  await runSearch(await importBook(createEpub()), 'chapter');
+  const { matches } = useSearchStore.getState();
+  const origin = { sectionIndex: 0, offset: 40 };
+  useReaderSession.setState({ session: { id: 1, position: origin } });
+  onTestFinished(() => useReaderSession.setState({ session: null }));
+  showMatch(matches[1]);
+  updateSession(1, { position: matches[1].range.start });
+
+  showAdjacentMatch(1);
+
+  expect(getSession().lastJump).toEqual({ origin, target: matches[2].range.start });
 });
 
 test('showAdjacentMatch wraps from the first match to the last', async () => {
