@@ -4,6 +4,8 @@ import { listDisplayedSections, listRangeRects } from './geometry';
 
 /** Covers the gap between two lines of one mark. */
 const HIT_SLOP_PX = 4;
+/** The thickness of an underline relative to the line height. */
+const UNDERLINE_RATIO = 0.07;
 
 /** A custom tag name and `all: unset` keep the stylesheets of the book from applying. */
 function createBox(section: RenderedSection, tagName: string, style: Partial<CSSStyleDeclaration> = {}) {
@@ -28,7 +30,7 @@ function createMarkElement(section: RenderedSection, mark: Mark, rects: DOMRect[
         width: `${width}px`,
         height: `${height}px`,
         backgroundColor: mark.color,
-        boxShadow: mark.isUnderlined ? 'inset 0 -2px currentcolor' : '',
+        boxShadow: mark.isUnderlined ? `0 ${Math.ceil(height * UNDERLINE_RATIO)}px currentcolor` : '',
       }),
     );
   }
