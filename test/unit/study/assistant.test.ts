@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { startLoopbackServer } from '@/dev/node/loopbackServer';
 import { REMOTE_PROVIDER_IDS } from '@/constants/aiProviders';
 import { readApiKey, saveApiKey } from '@/features/assistant/services/apiKeys';
 import { runTask } from '@/features/assistant/services/conversation';
@@ -147,6 +148,15 @@ describe('a remote provider', () => {
 
     expect((await completeTask('openai')).errorCode).toBe('offline');
     expect(server.requests).toEqual([]);
+  });
+
+  test('does not follow a redirect', async () => {
+    const { url, stopServer } = await startLoopbackServer((request, response) =>
+      response.writeHead(307, { Location: server.baseUrls.anthropic + request.url }).end(),
+    );
+    const models = PROVIDER_APIS.anthropic.listModels({ baseUrl: url, apiKey: getValidKey('anthropic') });
+
+    await expect(models.finally(stopServer)).rejects.toMatchObject({ code: 'failed' });
   });
 
   test('reports a timeout as offline', async () => {

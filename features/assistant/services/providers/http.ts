@@ -63,7 +63,9 @@ export async function requestJson<Body>(connection: Connection, request: JsonReq
       data: request.body,
       signal: connection.signal,
       timeout: connection.timeoutMs ?? TIMEOUT_MS,
-      maxRedirects: 0,
+      // XMLHttpRequest follows every redirect, which would send the key and the text to another address.
+      adapter: 'fetch',
+      fetchOptions: { redirect: 'manual' },
       withCredentials: false,
       validateStatus: null,
     })
