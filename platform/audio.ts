@@ -1,4 +1,4 @@
-import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylistStatus } from 'expo-audio';
 
 import type { AudioOutput } from '@/services/device/audio';
 
@@ -6,6 +6,9 @@ import { PlaylistWindow } from './playlistWindow';
 
 /** A track is one sentence, so its duration and a scrubber would be misleading. */
 const LOCK_SCREEN_OPTIONS = { showNextTrack: true, showPreviousTrack: true, isLiveStream: true };
+
+/** Android adds `error`, which the library's type omits. */
+type NativeStatus = AudioPlaylistStatus & { error?: { message: string | null; code: number } };
 
 export const audio: AudioOutput = {
   async createPlaylist(onStatus) {
@@ -17,8 +20,8 @@ export const audio: AudioOutput = {
     });
     const playlist = createAudioPlaylist();
     const playlistWindow = new PlaylistWindow(playlist);
-    const subscription = playlist.addListener('playlistStatusUpdate', (status) => {
-      if (playlistWindow.isStaleStatus(status)) return;
+    const subscription = playlist.addListener('playlistStatusUpdate', (status: NativeStatus) => {
+      if (!status.error && playlistWindow.isStaleStatus(status)) return;
       const trackIndex = playlistWindow.startIndex + status.currentIndex;
       playlistWindow.removePlayedTracks(status);
       onStatus({
@@ -27,6 +30,7 @@ export const audio: AudioOutput = {
         isPlaying: status.playing,
         // Android also reports a finish when the playlist is cleared.
         hasFinished: status.didJustFinish && status.trackCount > 0,
+        errorMessage: status.error && `Player error ${status.error.code}: ${status.error.message}`,
       });
     });
     let isOnLockScreen = false;

@@ -17,7 +17,8 @@ export class PlaylistWindow {
 
   /** Events are delivered asynchronously. Those emitted before a removal ended describe an obsolete list. */
   isStaleStatus({ currentIndex, playing }: AudioPlaylistStatus): boolean {
-    this.hasStaleStatuses &&= currentIndex !== this.playlist.currentIndex || playing !== this.playlist.playing;
+    this.hasStaleStatuses &&=
+      currentIndex !== this.playlist.currentIndex || playing !== this.playlist.playing;
     return this.hasStaleStatuses;
   }
 

@@ -5,6 +5,8 @@ export interface PlaylistStatus {
   isPlaying: boolean;
   /** True once, when the last track ends. */
   hasFinished: boolean;
+  /** Set when a track could not be played. The playlist cannot be used afterwards. */
+  errorMessage?: string;
 }
 
 export interface LockScreenMetadata {

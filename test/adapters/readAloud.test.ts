@@ -36,6 +36,16 @@ test.each([
   expect(onStatus).toHaveBeenCalledWith({ trackIndex: 2, elapsedSeconds: 1, isPlaying: false, hasFinished });
 });
 
+test('audio reports an error of the player', async () => {
+  const onStatus = jest.fn();
+  await audio.createPlaylist(onStatus);
+  audioModule.latestPlaylist.emit('playlistStatusUpdate', {
+    currentIndex: 0,
+    error: { code: 2005, message: 'Source error' },
+  });
+  expect(onStatus.mock.lastCall[0].errorMessage).toBe('Player error 2005: Source error');
+});
+
 test('speech lists offline voices with the enhanced ones first', async () => {
   speechModule.getVoices.mockResolvedValueOnce([
     { identifier: 'basic-local', quality: 'Default' },

@@ -6,7 +6,7 @@ import type { TextPosition } from '@/books/text/types';
 import { trackEvent } from '@/services/analytics';
 import { loadManifest } from '@/services/content/preparedFiles';
 import { getAdapter } from '@/services/device';
-import type { Playlist } from '@/services/device/audio';
+import type { Playlist, PlaylistStatus } from '@/services/device/audio';
 import { i18n } from '@/services/i18n';
 import type { Book } from '@/services/library/books';
 import { saveProgress } from '@/services/reading/progress';
@@ -32,6 +32,11 @@ function disposeQueue(): void {
   queueGeneration++;
   queue?.disposeQueue();
   queue = null;
+}
+
+function releasePlaylist(): void {
+  playlist?.releasePlaylist();
+  playlist = null;
 }
 
 function getSpeechLanguage(book: Book): string {
@@ -87,6 +92,12 @@ function handleError(error: unknown): void {
   updatePlayer({ isPlaying: false, isBuffering: false, hasFailed: true });
 }
 
+function handlePlaylistStatus(status: PlaylistStatus): void {
+  if (status.errorMessage === undefined) return queue?.handleStatus(status);
+  handleError(new Error(status.errorMessage));
+  releasePlaylist();
+}
+
 const queueListener: SpeechQueueListener = {
   onUtteranceStart: handleUtteranceStart,
   onProgress: (utterance, fraction) =>
@@ -103,7 +114,7 @@ async function createQueue(playback: Playback): Promise<void> {
   if (generation !== queueGeneration) return;
   if (!voice) return updatePlayer({ voice: null, isPlaying: false, isBuffering: false, openSheet: 'voices' });
   if (!playlist) {
-    const newPlaylist = await getAdapter('audio').createPlaylist((status) => queue?.handleStatus(status));
+    const newPlaylist = await getAdapter('audio').createPlaylist(handlePlaylistStatus);
     if (generation !== queueGeneration) return newPlaylist.releasePlaylist();
     playlist = newPlaylist;
   }
@@ -143,8 +154,7 @@ export async function startReading(book: Book, position: TextPosition): Promise<
 
 export function stopReading(): void {
   disposeQueue();
-  playlist?.releasePlaylist();
-  playlist = null;
+  releasePlaylist();
   updatePlayer(usePlayer.getInitialState());
   releaseSynthesizer().catch((error: unknown) => logError('releaseSynthesizer', error));
 }

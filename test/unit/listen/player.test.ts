@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { skipSentence, stopReading, switchVoice } from '@/features/listen/services/player';
+import { setPlaying, skipSentence, stopReading, switchVoice } from '@/features/listen/services/player';
 import { setSleepTimer } from '@/features/listen/services/sleepTimer';
 import { deleteVoice } from '@/features/listen/services/voiceInstallation';
 import { usePlayer } from '@/features/listen/store';
@@ -199,4 +199,17 @@ test('speaks override text in a voice of the override language', async () => {
   setSpeechOverride(book.id, { language: 'fr', loadText: async ({ text }) => `Traduit : ${text}` });
   await waitUntil(() => phone.isSpeaking);
   expect(phone.speechRequests[0]).toMatchObject({ text: 'Traduit : Ann rose.', voice: { id: 'device-fr' } });
+});
+
+test('Play after a player error repeats the sentence on a new playlist', async () => {
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await playChapters(['Ann rose early.']);
+  const failedPlaylist = phone.playlist;
+  failedPlaylist.emitStatus({ errorMessage: 'Source error' });
+  await waitUntil(() => usePlayer.getState().hasFailed);
+
+  setPlaying(true);
+
+  await waitUntil(() => phone.playlist !== failedPlaylist && phone.playlist.isPlaying);
+  expect(getSpokenText()).toBe('Ann rose early.');
 });
