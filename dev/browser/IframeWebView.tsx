@@ -8,12 +8,8 @@ function deliverMessage(message: unknown, receiveMessage: (message: string) => v
   if (typeof message !== 'string' || message.length > MAX_MESSAGE_LENGTH) {
     throw new TypeError(`message must be a string of at most ${MAX_MESSAGE_LENGTH} characters`);
   }
-  const { port1, port2 } = new MessageChannel();
-  port1.onmessage = () => {
-    port1.close();
-    receiveMessage(message);
-  };
-  port2.postMessage(null);
+  // On a phone the receiver has its own thread, so it never waits for the sender to finish painting.
+  void scheduler.postTask(() => receiveMessage(message), { priority: 'user-blocking' });
 }
 
 export function IframeWebView({ ref, uri, accessibilityLabel, onMessage, onTerminated }: WebViewProps) {

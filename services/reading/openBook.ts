@@ -11,15 +11,21 @@ import { useIsReaderFocused } from './readerFocus';
 import { activateBookPrefs } from './readingPrefs';
 import { updateSession, useReaderSession } from './session';
 
-/** The Back action needs the Reader route, so a slow book does not postpone it for longer than this. */
-const MAX_NAVIGATION_DELAY_MS = 400;
+/** A book that takes longer gets a progress indicator, and the Reader route, which the Back action needs. */
+const SLOW_OPEN_THRESHOLD_MS = 400;
 
 let nextSessionId = 0;
 
-/** Navigating and updating the book re-render the screens below the reader, which would delay its first page. */
-function finishOpeningAfterPaint(sessionId: number, book: Book): void {
+/**
+ * Shows the reader together with its first page. Navigating and updating the book re-render the screens
+ * below it, so they wait until that page has painted.
+ */
+function showReaderWhenReady(sessionId: number, book: Book): void {
   let hasNavigated = false;
-  const timeout = setTimeout(navigateToReader, MAX_NAVIGATION_DELAY_MS);
+  const timeout = setTimeout(() => {
+    updateSession(sessionId, { isSlowToOpen: true });
+    navigateToReader();
+  }, SLOW_OPEN_THRESHOLD_MS);
 
   function navigateToReader(): void {
     if (!hasNavigated) navigation.navigate('Reader', undefined, { pop: true });
@@ -28,6 +34,7 @@ function finishOpeningAfterPaint(sessionId: number, book: Book): void {
 
   const unsubscribe = useReaderSession.subscribe(({ session }) => {
     const isCurrent = session?.id === sessionId;
+    if (isCurrent && session.status !== 'loading') useIsReaderFocused.setState(true);
     if (isCurrent && !session.hasPainted) return;
     unsubscribe();
     clearTimeout(timeout);
@@ -65,6 +72,7 @@ export function openBook(book: Book, targetPosition?: TextPosition): void {
       progress: book.progress,
     },
   });
-  useIsReaderFocused.setState(true);
-  finishOpeningAfterPaint(id, book);
+  // pdf.js draws in animation frames, which a transparent WebView may not receive.
+  if (book.format === 'pdf') useIsReaderFocused.setState(true);
+  showReaderWhenReady(id, book);
 }

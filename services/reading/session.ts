@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { getProgress, type BookManifest } from '@/books/manifest';
+import { comparePositions } from '@/books/text/positions';
 import type { TextPosition } from '@/books/text/types';
 import type { Book } from '@/services/library/books';
 import type { LocationReport } from '@/webview/reader/protocol';
@@ -23,6 +24,8 @@ export interface ReaderSession {
   readonly progress: number;
   /** True once the first page has had time to paint. Work that the page does not need waits for it. */
   readonly hasPainted?: boolean;
+  /** True once opening has taken long enough to need a progress indicator. */
+  readonly isSlowToOpen?: boolean;
   /** The reader offers a return to the origin of this jump. */
   readonly lastJump?: { readonly origin: TextPosition; readonly target: TextPosition };
 }
@@ -45,7 +48,10 @@ export function reportLocation(sessionId: number, report: LocationReport): void 
   if (session?.id !== sessionId || !session.manifest) return;
   const { book, manifest } = session;
   const progress = report.isAtEnd ? 1 : getProgress(manifest, report.position);
-  updateSession(sessionId, { status: 'ready', position: report.position, report, progress });
+  // Keeping the identity of an unchanged position saves a render of everything that displays it.
+  const isUnchanged = session.position && comparePositions(session.position, report.position) === 0;
+  const position = isUnchanged ? session.position : report.position;
+  updateSession(sessionId, { status: 'ready', position, report, progress });
 
   const isFirstReport = session.report === null;
   if (isFirstReport) setTimeout(() => updateSession(sessionId, { hasPainted: true }), FIRST_PAINT_DELAY_MS);

@@ -29,6 +29,7 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
     openBook: (params) => controller.openBook(params, () => openSource(params)),
     closeBook: () => controller.closeBook(),
     applySettings: (settings) => controller.applySettings(settings),
+    setFontSizePreload: (isEnabled) => controller.rendition?.setFontSizePreload(isEnabled),
     goToPosition: (position) =>
       controller.runCommand((rendition) => rendition.goToPosition(position, 'jump')),
     turnPage: (step) => controller.runCommand(({ navigator }) => navigator.turnPage(step)),

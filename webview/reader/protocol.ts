@@ -124,6 +124,8 @@ export const readerMethods = {
   clearSelection: { params: z.void(), result: z.void() },
   closeBook: { params: z.void(), result: z.void() },
   applySettings: { params: displaySettingsSchema, result: z.void() },
+  /** While true, the current section is also laid out one font size smaller and one larger. */
+  setFontSizePreload: { params: z.boolean(), result: z.void() },
   goToPosition: { params: textPositionSchema, result: z.void() },
   turnPage: { params: turnStepSchema, result: z.void() },
   setAutoScroll: { params: autoScrollSchema, result: z.void() },

@@ -15,6 +15,7 @@ import { useReaderSession } from '@/services/reading/session';
 import { useTranslatedText } from '@/services/reading/translatedText';
 import { showErrorToast } from '@/services/toasts';
 
+import { useFontSizePreload } from '../hooks/useFontSizePreload';
 import { useReadingTheme } from '../hooks/useReadingTheme';
 import { ChoiceRow, ScreenRows, SliderRow, SwitchRow, TypographyRows } from './PrefsRows';
 import { ThemeSwatches } from './ThemeSwatches';
@@ -59,6 +60,7 @@ function BookPrefsRows() {
 export function AppearanceSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const themeName = useReadingTheme().name;
+  useFontSizePreload();
   return (
     <Sheet title={t('reader.appearance')} height="short" hasScrim={false} onClose={onClose}>
       <ThemeSwatches value={themeName} onChange={(theme) => changePrefs({ theme })} />

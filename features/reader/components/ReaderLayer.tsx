@@ -27,6 +27,8 @@ export function ReaderLayer() {
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
+  const showsControls =
+    useReaderSession(({ session }) => session?.hasPainted ?? session?.isSlowToOpen) && isFocused;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 
@@ -59,7 +61,7 @@ export function ReaderLayer() {
       >
         {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
-      {isFocused && <ReaderControls />}
+      {showsControls && <ReaderControls />}
     </ThemedView>
   );
 }

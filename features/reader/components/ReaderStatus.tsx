@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -11,18 +10,9 @@ import { useReaderSession } from '@/services/reading/session';
 
 import { TopBar } from './TopBar';
 
-/** Most books open sooner than this, and the indicator would only flash. */
-const INDICATOR_DELAY_MS = 500;
-
 export function ReaderLoading() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), INDICATOR_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  if (!isVisible) return null;
   return (
     <View className="absolute inset-0 items-center justify-center gap-3">
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />

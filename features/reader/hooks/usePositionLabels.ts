@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getPageCount, getPageIndex, type BookManifest } from '@/books/manifest';
 import { getPageLabel } from '@/books/pageLabels';
@@ -23,8 +24,11 @@ export function describePosition(t: TFunction, manifest: BookManifest, position:
 export function usePositionLabels() {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const session = useReaderSession((state) => state.session);
-  if (!session?.manifest || !session.report) return null;
-  const { manifest, report, progress } = session;
-  return { ...describePosition(t, manifest, report.position), percent: formatPercent(progress) };
+  const [manifest, position, progress] = useReaderSession(
+    useShallow(({ session }) =>
+      session?.report ? ([session.manifest, session.position, session.progress] as const) : [],
+    ),
+  );
+  if (!manifest || !position) return null;
+  return { ...describePosition(t, manifest, position), percent: formatPercent(progress) };
 }

@@ -10,11 +10,13 @@ import { estimateSecondsLeft } from '../services/readingPace';
 export function useTimeLeftLabel(): string | null {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const session = useReaderSession((state) => state.session);
   const length = useBookLength((state) => state.length);
   const paces = usePaces();
-  if (!session?.report || session.report.isAtEnd || !length) return null;
-  const seconds = estimateSecondsLeft(length, session.report.position, getBookPace(paces, session.book));
-  const minutes = Math.max(Math.ceil(seconds / 60), 1);
+  const minutes = useReaderSession(({ session }) => {
+    if (!session?.report || session.report.isAtEnd || length?.manifest !== session.manifest) return null;
+    const seconds = estimateSecondsLeft(length, session.report.position, getBookPace(paces, session.book));
+    return Math.max(Math.ceil(seconds / 60), 1);
+  });
+  if (minutes === null) return null;
   return t('readerControls.timeLeft', { duration: formatDuration(minutes * 60) });
 }

@@ -1,4 +1,14 @@
 const DURATION_MS = 180;
+/** A WebView in the background paints no frames. */
+const PAINT_TIMEOUT_MS = 100;
+
+/** Resolves after the next frame has been painted. */
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, PAINT_TIMEOUT_MS);
+  });
+}
 
 /** Calls `onFrame` with values eased from `start` to `end`. With reduced motion it resolves immediately. */
 export async function animateValue(

@@ -3,7 +3,7 @@ import { getItemAt } from '@/utils/arrays';
 
 import type { LocationReport, TurnStep } from '../protocol';
 import type { SectionNavigator, SectionSource, SectionView, ViewLayout } from '../types';
-import { animateValue } from './animation';
+import { animateValue, waitForPaint } from './animation';
 import { SpreadLoader, type Spread } from './spreadLoader';
 import { hideView, resizeStage, setReadingOrder, viewport } from './stage';
 import type { ViewCache } from './viewCache';
@@ -59,7 +59,11 @@ export class Paginator implements SectionNavigator {
   async goToPosition(position: TextPosition, cause: LocationReport['cause']): Promise<void> {
     const spread = await this.spreads.loadSpread(position.sectionIndex);
     const view = getItemAt(spread.views, position.sectionIndex - spread.firstIndex);
-    this.displayPage({ ...spread, pageIndex: view.findPageIndex?.(position.offset) ?? 0 }, cause, position);
+    const page = { ...spread, pageIndex: view.findPageIndex?.(position.offset) ?? 0 };
+    this.displayPage(page);
+    this.position = position;
+    if (cause === 'layout') void this.reportAfterPaint(page, cause);
+    else this.reportPage(page, cause);
     const { width, height } = this.spreads.getStageSize(spread.views);
     if (width > this.layout.size.width || height > this.layout.size.height)
       viewport.scrollTo((width - this.layout.size.width) / 2, view.getLineTop(position.offset));
@@ -73,12 +77,11 @@ export class Paginator implements SectionNavigator {
   async turnPage(step: TurnStep): Promise<void> {
     const page = this.currentPage;
     if (!page) return;
-    if (hasPageInSpread(page, step))
-      return this.displayPage({ ...page, pageIndex: page.pageIndex + step }, 'turn');
+    if (hasPageInSpread(page, step)) return this.turnToPage({ ...page, pageIndex: page.pageIndex + step });
     if (!this.hasAdjacentSpread(page, step)) return this.showDrag(0);
     const spread = await this.spreads.loadSpread(getAdjacentIndex(page, step));
-    this.displayPage({ ...spread, pageIndex: step === 1 ? 0 : getPageCount(spread) - 1 }, 'turn');
     viewport.scrollTop = 0;
+    await this.turnToPage({ ...spread, pageIndex: step === 1 ? 0 : getPageCount(spread) - 1 });
   }
 
   /** Moves the page by `dragOffset` pixels and exposes the adjacent page. */
@@ -119,15 +122,28 @@ export class Paginator implements SectionNavigator {
     return this.spreads.listSectionIndexes(getAdjacentIndex(page, step)).length > 0;
   }
 
-  private displayPage(page: Page, cause: LocationReport['cause'], anchor?: TextPosition): void {
-    const { views, firstIndex, lastIndex, pageIndex } = page;
-    if (this.currentPage?.views !== views) this.enterSpread(page);
+  private turnToPage(page: Page): Promise<void> {
+    this.displayPage(page);
+    return this.reportAfterPaint(page, 'turn');
+  }
+
+  private displayPage(page: Page): void {
+    if (this.currentPage?.views !== page.views) this.enterSpread(page);
     this.currentPage = page;
     this.showDrag(0);
+  }
 
+  /** Measuring the text of the page and calling the app would delay the frame that shows it. */
+  private async reportAfterPaint(page: Page, cause: LocationReport['cause']): Promise<void> {
+    await waitForPaint();
+    if (this.currentPage === page) this.reportPage(page, cause);
+  }
+
+  private reportPage(page: Page, cause: LocationReport['cause']): void {
+    const { views, firstIndex, lastIndex, pageIndex } = page;
     const start = { sectionIndex: firstIndex, offset: getItemAt(views, 0).getPageOffsets(pageIndex).start };
     const lastView = getItemAt(views, views.length - 1);
-    this.position = anchor ?? start;
+    if (cause === 'turn') this.position = start;
     this.onLocationChange({
       position: this.position,
       visibleRange: {
@@ -144,7 +160,7 @@ export class Paginator implements SectionNavigator {
     resizeStage(this.spreads.getStageSize(spread.views), this.layout);
     setReadingOrder(spread.views);
     getItemAt(spread.views, 0).onPageRequest = (pageIndex) => {
-      if (this.currentPage?.views === spread.views) this.displayPage({ ...spread, pageIndex }, 'turn');
+      if (this.currentPage?.views === spread.views) void this.turnToPage({ ...spread, pageIndex });
     };
     this.preloadNeighbors(spread);
   }

@@ -6,6 +6,9 @@ import { Paginator } from './paginator';
 import { Scroller } from './scroller';
 import { ViewCache } from './viewCache';
 
+/** Long enough for the visible page to paint, and shorter than the interval between two taps. */
+const FONT_SIZE_PRELOAD_DELAY_MS = 80;
+
 interface RenditionListeners {
   onLocationChange(report: LocationReport): void;
   onRetry(): void;
@@ -15,6 +18,8 @@ interface RenditionListeners {
 export class Rendition {
   navigator: SectionNavigator;
   private readonly viewCache: ViewCache;
+  private preloadsFontSizes = false;
+  private preloadTimeout: number | undefined;
 
   constructor(
     private readonly source: SectionSource,
@@ -52,6 +57,12 @@ export class Rendition {
     return this.goToPosition(previousNavigator.position, 'layout');
   }
 
+  setFontSizePreload(isEnabled: boolean): void {
+    this.preloadsFontSizes = isEnabled;
+    this.scheduleFontSizePreload();
+    if (!isEnabled) this.viewCache.disposeSpareViews();
+  }
+
   reloadFailedSections(): Promise<void> {
     this.viewCache.disposeFailedViews();
     return this.applyLayout(this.navigator.layout);
@@ -59,12 +70,29 @@ export class Rendition {
 
   disposeRendition(): void {
     this.navigator.disposeNavigator();
+    this.setFontSizePreload(false);
     this.viewCache.retainViews([]);
     this.source.disposeSource();
   }
 
   private createNavigator(layout: ViewLayout, position: TextPosition): SectionNavigator {
     const Navigator = layout.settings.layout === 'paged' ? Paginator : Scroller;
-    return new Navigator(this.source, this.viewCache, layout, position, this.listeners.onLocationChange);
+    return new Navigator(this.source, this.viewCache, layout, position, (report) => {
+      this.listeners.onLocationChange(report);
+      this.scheduleFontSizePreload();
+    });
+  }
+
+  private scheduleFontSizePreload(): void {
+    clearTimeout(this.preloadTimeout);
+    if (!this.preloadsFontSizes || this.isZoomable()) return;
+    this.preloadTimeout = window.setTimeout(() => {
+      const { layout, position } = this.navigator;
+      const layouts = [1, -1].map((step) => ({
+        ...layout,
+        settings: { ...layout.settings, fontSize: layout.settings.fontSize + step },
+      }));
+      this.viewCache.setSpareLayouts(position.sectionIndex, layouts);
+    }, FONT_SIZE_PRELOAD_DELAY_MS);
   }
 }

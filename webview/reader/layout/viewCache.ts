@@ -10,9 +10,15 @@ interface CacheEntry {
   view?: SectionView;
 }
 
+function getSpareKey(sectionIndex: number, layout: ViewLayout): string {
+  return JSON.stringify([sectionIndex, layout]);
+}
+
 /** Holds the views near the reading position and lays each one out again when the layout has changed. */
 export class ViewCache {
   private readonly entries = new Map<number, CacheEntry>();
+  /** Hidden views in layouts that are likely to be requested next. */
+  private readonly spareViews = new Map<string, Promise<SectionView>>();
 
   constructor(
     private readonly source: SectionSource,
@@ -23,12 +29,28 @@ export class ViewCache {
   loadView(sectionIndex: number, layout: ViewLayout): Promise<SectionView> {
     const previousEntry = this.entries.get(sectionIndex);
     if (previousEntry?.layout === layout) return previousEntry.promise;
-    const entry: CacheEntry = {
-      layout,
-      promise: this.layOutView(sectionIndex, layout, previousEntry).then((view) => (entry.view = view)),
-    };
+    const promise =
+      this.swapWithSpareView(sectionIndex, layout) ?? this.layOutView(sectionIndex, layout, previousEntry);
+    const entry: CacheEntry = { layout, promise: promise.then((view) => (entry.view = view)) };
     this.entries.set(sectionIndex, entry);
     return entry.promise;
+  }
+
+  /** Lays out a spare view of the section in each of `layouts`, and disposes all other spare views. */
+  setSpareLayouts(sectionIndex: number, layouts: readonly ViewLayout[]): void {
+    this.disposeSpareViews(layouts.map((layout) => getSpareKey(sectionIndex, layout)));
+    for (const layout of layouts) {
+      const key = getSpareKey(sectionIndex, layout);
+      if (!this.spareViews.has(key)) this.spareViews.set(key, this.layOutView(sectionIndex, layout));
+    }
+  }
+
+  disposeSpareViews(retainedKeys: readonly string[] = []): void {
+    for (const [key, promise] of this.spareViews) {
+      if (retainedKeys.includes(key)) continue;
+      this.spareViews.delete(key);
+      void promise.then((view) => view.disposeView());
+    }
   }
 
   findReadyView(sectionIndex: number, layout: ViewLayout): SectionView | undefined {
@@ -54,7 +76,18 @@ export class ViewCache {
     void promise.then((view) => view.disposeView());
   }
 
-  private async layOutView(sectionIndex: number, layout: ViewLayout, previousEntry: CacheEntry | undefined) {
+  /** Returns the spare view for `layout`, if any. The view that it replaces becomes a spare view. */
+  private swapWithSpareView(sectionIndex: number, layout: ViewLayout): Promise<SectionView> | undefined {
+    const entry = this.entries.get(sectionIndex);
+    const key = getSpareKey(sectionIndex, layout);
+    const spareView = this.spareViews.get(key);
+    if (!spareView) return undefined;
+    this.spareViews.delete(key);
+    if (entry) this.spareViews.set(getSpareKey(sectionIndex, entry.layout), entry.promise);
+    return spareView;
+  }
+
+  private async layOutView(sectionIndex: number, layout: ViewLayout, previousEntry?: CacheEntry) {
     let view: SectionView | undefined;
     try {
       view = await (previousEntry?.promise ?? this.source.createView(sectionIndex));
