@@ -8,6 +8,10 @@ const repositoryRoot = path.dirname(__dirname);
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // A module is evaluated when one of its exports is first used, so startup skips unused features.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'app/global.css'),
     configPath: path.join(repositoryRoot, 'tailwind.config.js'),

@@ -50,9 +50,11 @@ export class RenditionController {
       if (this.rendition && this.sessionId === null && this.contentKey === contentKey) {
         await this.updateLayout(this.rendition);
       } else {
+        // The file reads of the new book run while the old one is disposed.
+        const source = openSource();
         this.disposeRendition();
         const layout = createLayout(settings);
-        this.rendition = new Rendition(await openSource(), layout, position, {
+        this.rendition = new Rendition(await source, layout, position, {
           onLocationChange: (report) => this.reportLocation(report),
           onRetry: () => this.startCommand((rendition) => rendition.reloadFailedSections()),
         });

@@ -31,9 +31,12 @@ export interface SectionView {
   readonly size: Size;
   /** The number of screens that the section takes in the paged layout. */
   readonly pageCount: number;
+  /** True when only the start of the section is laid out, and `pageCount` is therefore too low. */
+  readonly isPartial?: boolean;
   /** Called when the browser scrolls to another page by itself, as it does for a screen reader. */
   onPageRequest?: (pageIndex: number) => void;
-  applyLayout(layout: ViewLayout): Promise<void>;
+  /** With `requiredOffset`, the layout may end shortly after the page that contains that text offset. */
+  applyLayout(layout: ViewLayout, requiredOffset?: number): Promise<void>;
   /** Omitted by a view with one page. `dragOffset` shifts the content horizontally during a swipe. */
   showPage?(pageIndex: number, dragOffset: number): void;
   findPageIndex?(textOffset: number): number;

@@ -6,7 +6,7 @@ import { layerStyles } from '@/components/layerStyles';
 import { PageWebView } from '@/components/PageWebView';
 import { ThemedView } from '@/components/theme';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
-import { useReaderSession } from '@/services/reading/session';
+import { useReaderSession, type ReaderSession } from '@/services/reading/session';
 
 import { usePublishDisplaySettings } from '../hooks/usePublishDisplaySettings';
 import { useReadingTheme } from '../hooks/useReadingTheme';
@@ -20,6 +20,11 @@ import { ReaderControls } from './ReaderControls';
 
 const MIN_TOP_MARGIN = 16;
 
+/** Mounting the controls any earlier would delay the first page. */
+function needsControls({ hasPainted = false, isSlowToOpen = false, status }: ReaderSession): boolean {
+  return hasPainted || isSlowToOpen || status === 'failed';
+}
+
 export function ReaderLayer() {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -27,8 +32,7 @@ export function ReaderLayer() {
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
-  const showsControls =
-    useReaderSession(({ session }) => session?.hasPainted ?? session?.isSlowToOpen) && isFocused;
+  const showsControls = useReaderSession(({ session }) => session && needsControls(session)) && isFocused;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 

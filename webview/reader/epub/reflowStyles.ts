@@ -2,6 +2,7 @@ import { CSS_VARIABLES } from '@/books/epub/preparedContent';
 
 import type { DisplaySettings } from '../protocol';
 import type { ViewLayout } from '../types';
+import { DEFERRED_ATTRIBUTE } from './deferredContent';
 import type { ReflowGeometry } from './reflowGeometry';
 
 const FONT_STACKS = { serif: 'Merriweather, serif', sans: 'Inter, sans-serif' };
@@ -96,6 +97,7 @@ img, video, :not(svg) > svg {
   object-fit: contain;
   break-inside: avoid;
 }
+[${DEFERRED_ATTRIBUTE}] { display: none !important; }
 table { max-inline-size: 100% !important; overflow-wrap: anywhere; }
 ${createFlowCss(geometry)}
 ${createFontCss(settings)}

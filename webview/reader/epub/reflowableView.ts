@@ -6,6 +6,7 @@ import { resizeElement } from '../layout/stage';
 import { findCharacterRect, findFirstOffset } from '../text/characterRects';
 import { publishSection } from '../text/renderedSections';
 import type { SectionView, ViewLayout } from '../types';
+import { DeferredContent } from './deferredContent';
 import { FrameView } from './frameView';
 import { computeGeometry, type ColumnFlow } from './reflowGeometry';
 import { createLayoutCss, DEFAULT_CSS } from './reflowStyles';
@@ -28,11 +29,20 @@ export class ReflowableView extends FrameView implements SectionView {
   /** Extends the scrollable area over the trailing margin of the last page. */
   private readonly spacer = this.frame.document.createElement('reader-spacer');
 
-  async applyLayout(layout: ViewLayout): Promise<void> {
+  private readonly deferredContent = new DeferredContent(this.frame.document.body);
+
+  get isPartial(): boolean {
+    return this.deferredContent.runCount !== undefined;
+  }
+
+  async applyLayout(layout: ViewLayout, requiredOffset?: number): Promise<void> {
     const { documentElement: root, fonts } = this.frame.document;
     // A relayout can clamp the scroll offset, which is not a request for another page.
     this.frame.document.removeEventListener('scroll', this.handleScroll);
     const hasNewContent = await this.applyTranslation(layout);
+    this.deferredContent.restoreContent();
+    if (requiredOffset !== undefined && !layout.settings.translation)
+      this.deferredContent.deferAfterOffset(this.sectionText, requiredOffset, layout);
     this.resizeView(layout, layout.size);
     this.moveSpacer(0);
     this.updateStyles(layout);
@@ -46,6 +56,9 @@ export class ReflowableView extends FrameView implements SectionView {
     const scrollSize = this.columnFlow === 'vertical' ? this.measureRowsHeight() : root.scrollWidth;
     this.pageCount = Math.max(Math.ceil((scrollSize - 1) / this.pageStride), 1);
     this.pageStartOffsets.clear();
+    // The last page of a partial layout is incomplete.
+    if (this.isPartial && this.findPageIndex(requiredOffset ?? 0) === this.pageCount - 1)
+      return this.applyLayout(layout);
     if (layout.settings.layout === 'paged') {
       this.moveSpacer(this.pageCount * this.pageStride - 1);
       if (this.pageCount === 1 && this.sectionText.text === OBJECT_CHARACTER) this.shrinkToImage();
@@ -71,7 +84,7 @@ export class ReflowableView extends FrameView implements SectionView {
 
   findPageIndex(textOffset: number): number {
     if (textOffset === 0) return 0;
-    const rect = findCharacterRect(this.sectionText.runs, textOffset);
+    const rect = findCharacterRect(this.sectionText.runs, textOffset, this.deferredContent.runCount);
     if (!rect) return this.pageCount - 1;
     const distances = { ltr: rect.left, rtl: this.pageStride - rect.right, vertical: rect.top + 1 };
     const distance = distances[this.columnFlow] + this.getScrollDistance();

@@ -8,7 +8,7 @@ import { SpreadLoader, type Spread } from './spreadLoader';
 import { hideView, resizeStage, setReadingOrder, viewport } from './stage';
 import type { ViewCache } from './viewCache';
 
-/** Adjacent sections are laid out after this delay, so that they do not postpone the visible page. */
+/** The rest of the section and its neighbors are laid out after this delay, not before the visible page. */
 const PRELOAD_DELAY_MS = 200;
 /** The fraction of a drag that is shown when there is no page in that direction. */
 const EDGE_DRAG_FACTOR = 0.25;
@@ -57,7 +57,7 @@ export class Paginator implements SectionNavigator {
   }
 
   async goToPosition(position: TextPosition, cause: LocationReport['cause']): Promise<void> {
-    const spread = await this.spreads.loadSpread(position.sectionIndex);
+    const spread = await this.spreads.loadSpread(position.sectionIndex, position.offset);
     const view = getItemAt(spread.views, position.sectionIndex - spread.firstIndex);
     const page = { ...spread, pageIndex: view.findPageIndex?.(position.offset) ?? 0 };
     this.displayPage(page);
@@ -77,6 +77,8 @@ export class Paginator implements SectionNavigator {
   async turnPage(step: TurnStep): Promise<void> {
     const page = this.currentPage;
     if (!page) return;
+    // Completes a partial layout.
+    await this.spreads.loadSpread(page.firstIndex);
     if (hasPageInSpread(page, step)) return this.turnToPage({ ...page, pageIndex: page.pageIndex + step });
     if (!this.hasAdjacentSpread(page, step)) return this.showDrag(0);
     const spread = await this.spreads.loadSpread(getAdjacentIndex(page, step));
@@ -165,13 +167,19 @@ export class Paginator implements SectionNavigator {
     this.preloadNeighbors(spread);
   }
 
-  private preloadNeighbors({ firstIndex, lastIndex }: Spread): void {
+  private async completeLayout(sectionIndex: number): Promise<void> {
+    await this.spreads.loadSpread(sectionIndex);
+    this.showDrag(0);
+  }
+
+  private preloadNeighbors({ firstIndex, lastIndex, views }: Spread): void {
     const neighborIndexes = [lastIndex + 1, firstIndex - 1].flatMap((index) =>
       this.spreads.listSectionIndexes(index),
     );
     this.viewCache.retainViews([firstIndex, lastIndex, ...neighborIndexes]);
     clearTimeout(this.preloadTimeout);
     this.preloadTimeout = window.setTimeout(() => {
+      if (views.some(({ isPartial }) => isPartial)) void this.completeLayout(firstIndex);
       for (const index of neighborIndexes) void this.spreads.loadSpread(index);
     }, PRELOAD_DELAY_MS);
   }

@@ -34,10 +34,13 @@ export class SpreadLoader {
     return this.spreadStarts.has(sectionIndex - 1) ? [sectionIndex - 1, sectionIndex] : [sectionIndex];
   }
 
-  async loadSpread(sectionIndex: number): Promise<Spread> {
+  /** `requiredOffset` allows a partial layout, as in `SectionView.applyLayout`. */
+  async loadSpread(sectionIndex: number, requiredOffset?: number): Promise<Spread> {
     const indexes = this.listSectionIndexes(sectionIndex);
     const layout = this.getViewLayout(indexes);
-    const views = await Promise.all(indexes.map((index) => this.viewCache.loadView(index, layout)));
+    const views = await Promise.all(
+      indexes.map((index) => this.viewCache.loadView(index, layout, requiredOffset)),
+    );
     return { firstIndex: Math.min(...indexes), lastIndex: Math.max(...indexes), views };
   }
 

@@ -5,9 +5,15 @@ import { FailedView } from './failedView';
 
 interface CacheEntry {
   layout: ViewLayout;
+  /** Set when the layout was allowed to be partial. */
+  requiredOffset?: number;
   promise: Promise<SectionView>;
   /** Set once `promise` has resolved. */
   view?: SectionView;
+}
+
+function isComplete({ requiredOffset, view }: CacheEntry): boolean {
+  return view ? !view.isPartial : requiredOffset === undefined;
 }
 
 function getSpareKey(sectionIndex: number, layout: ViewLayout): string {
@@ -26,12 +32,17 @@ export class ViewCache {
   ) {}
 
   /** Never rejects: a section that cannot be loaded gets a `FailedView`. */
-  loadView(sectionIndex: number, layout: ViewLayout): Promise<SectionView> {
+  loadView(sectionIndex: number, layout: ViewLayout, requiredOffset?: number): Promise<SectionView> {
     const previousEntry = this.entries.get(sectionIndex);
-    if (previousEntry?.layout === layout) return previousEntry.promise;
+    if (previousEntry?.layout === layout && isComplete(previousEntry)) return previousEntry.promise;
     const promise =
-      this.swapWithSpareView(sectionIndex, layout) ?? this.layOutView(sectionIndex, layout, previousEntry);
-    const entry: CacheEntry = { layout, promise: promise.then((view) => (entry.view = view)) };
+      this.swapWithSpareView(sectionIndex, layout) ??
+      this.layOutView(sectionIndex, layout, previousEntry, requiredOffset);
+    const entry: CacheEntry = {
+      layout,
+      requiredOffset,
+      promise: promise.then((view) => (entry.view = view)),
+    };
     this.entries.set(sectionIndex, entry);
     return entry.promise;
   }
@@ -87,11 +98,16 @@ export class ViewCache {
     return spareView;
   }
 
-  private async layOutView(sectionIndex: number, layout: ViewLayout, previousEntry?: CacheEntry) {
+  private async layOutView(
+    sectionIndex: number,
+    layout: ViewLayout,
+    previousEntry?: CacheEntry,
+    requiredOffset?: number,
+  ) {
     let view: SectionView | undefined;
     try {
       view = await (previousEntry?.promise ?? this.source.createView(sectionIndex));
-      await view.applyLayout(layout);
+      await view.applyLayout(layout, requiredOffset);
     } catch (error) {
       // Closing a book rejects the loads that are still in progress.
       if (this.entries.has(sectionIndex)) logError(`loadView(${sectionIndex})`, error);

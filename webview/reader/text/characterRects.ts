@@ -3,13 +3,13 @@ import { findFloorIndex, getItemAt } from '@/utils/arrays';
 
 import { createDomRange } from './domText';
 
-/** Returns the box of the first rendered character at or after `textOffset`. */
-export function findCharacterRect(runs: readonly TextRun<Node>[], textOffset: number): DOMRect | undefined {
-  for (
-    let index = findFloorIndex(runs, (run) => run.textOffset <= textOffset);
-    index < runs.length;
-    index++
-  ) {
+/** Returns the box of the first rendered character at or after `textOffset` in the first `runCount` runs. */
+export function findCharacterRect(
+  runs: readonly TextRun<Node>[],
+  textOffset: number,
+  runCount = runs.length,
+): DOMRect | undefined {
+  for (let index = findFloorIndex(runs, (run) => run.textOffset <= textOffset); index < runCount; index++) {
     const run = getItemAt(runs, index);
     const offset = Math.max(textOffset, run.textOffset);
     if (offset >= run.textOffset + run.length) continue;
