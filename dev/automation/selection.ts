@@ -72,6 +72,7 @@ export async function longPressWord(page: Page, word: string): Promise<void> {
 
 /** Runs in a frame. It measures every character, independently of how the reader positions a mark. */
 function collectMarkedText(groupName: string): string {
+  if (window.frameElement?.checkVisibility({ visibilityProperty: true }) === false) return '';
   const markRects = [...document.querySelectorAll(`[data-name="${groupName}"] reader-mark-rect`)].map(
     (element) => element.getBoundingClientRect(),
   );

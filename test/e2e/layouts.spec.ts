@@ -42,6 +42,32 @@ test('raising and restoring the font size leaves the same words on screen', asyn
   await expect.poll(() => getSettledWords(app)).toEqual(expectedWords);
 });
 
+test('a preloaded font size shows the same words as a new layout at that size', async ({ app, page }) => {
+  const hasLargerLayout = () =>
+    [...document.querySelectorAll('iframe')].some(
+      (frame) => frame.contentDocument.documentElement.style.fontSize === '18px',
+    );
+  await openEpub(app);
+  await app.turnPages(2);
+  await app.pressReaderButton('Appearance');
+  await findReaderFrame(page).waitForFunction(hasLargerLayout);
+  await app.waitForPageChange(() => app.getButton('Increase: Font size').click());
+  const preloadedWords = await getSettledWords(app);
+  await app.closeSheet();
+  await app.closeBook();
+  await app.openBook();
+  expect(await getSettledWords(app)).toEqual(preloadedWords);
+});
+
+test('turns right after opening continue through the whole chapter', async ({ app, page }) => {
+  await openEpub(app, { chapters: [createChapterBody(1, 200), createChapterBody(2)] });
+  await findReaderFrame(page).evaluate(() => {
+    for (let turnCount = 0; turnCount < 8; turnCount++)
+      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowRight' }));
+  });
+  await expect.poll(async () => (await getSettledWords(app))[0]).toMatch(/^c1p\d\d/);
+});
+
 test('the position after scrolling into the next chapter survives a switch to paged', async ({ app }) => {
   await openEpub(app, { chapters: createShortChapters(4) });
   await selectLayout(app, 'Vertical');

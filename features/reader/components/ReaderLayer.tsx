@@ -32,7 +32,8 @@ export function ReaderLayer() {
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
-  const showsControls = useReaderSession(({ session }) => session && needsControls(session)) && isFocused;
+  const showsControls =
+    useReaderSession(({ session }) => session && needsControls(session)) || areBarsVisible;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 
@@ -65,7 +66,7 @@ export function ReaderLayer() {
       >
         {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
-      {showsControls && <ReaderControls />}
+      {isFocused && showsControls && <ReaderControls />}
     </ThemedView>
   );
 }

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 
 import { getPageCount, getPageIndex, type BookManifest } from '@/books/manifest';
 import { getPageLabel } from '@/books/pageLabels';
@@ -24,11 +23,9 @@ export function describePosition(t: TFunction, manifest: BookManifest, position:
 export function usePositionLabels() {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const [manifest, position, progress] = useReaderSession(
-    useShallow(({ session }) =>
-      session?.report ? ([session.manifest, session.position, session.progress] as const) : [],
-    ),
-  );
+  const manifest = useReaderSession(({ session }) => (session?.report ? session.manifest : null));
+  const position = useReaderSession(({ session }) => (session?.report ? session.position : null));
+  const progress = useReaderSession(({ session }) => (session?.report ? session.progress : 0));
   if (!manifest || !position) return null;
   return { ...describePosition(t, manifest, position), percent: formatPercent(progress) };
 }
