@@ -23,6 +23,8 @@ export async function renderTextLayer(page: PDFPageProxy, scale: number): Promis
   const viewport = page.getViewport({ scale });
   const textLayer = new TextLayer({ textContentSource: textContent, container: element, viewport });
   await textLayer.render();
+  // The shared canvas that measures the text keeps the shaping result of every string.
+  TextLayer.cleanup();
 
   const items = textContent.items.filter((item) => 'str' in item);
   const { text, runs } = buildPageText(items);
