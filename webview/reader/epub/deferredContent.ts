@@ -1,5 +1,6 @@
-import type { ExtractedText } from '@/books/text/extractText';
+import type { TextRun } from '@/books/text/textBuilder';
 
+import { isElement } from '../text/domText';
 import type { ViewLayout } from '../types';
 
 export const DEFERRED_ATTRIBUTE = 'data-reader-deferred';
@@ -13,6 +14,25 @@ const AVERAGE_CHARACTER_WIDTH_EM = 0.55;
 function estimatePageLength({ size, settings: { fontSize, lineSpacing } }: ViewLayout): number {
   const characterArea = (fontSize * AVERAGE_CHARACTER_WIDTH_EM * fontSize * lineSpacing) / 100;
   return (size.width * size.height) / characterArea;
+}
+
+function isBlockImage({ source }: TextRun<Node>): boolean {
+  return isElement(source) && source.parentElement?.textContent.trim() === '';
+}
+
+/** Returns the index of the last run within the lookahead from `textOffset`, or -1 when it reaches the end. */
+function findLastRunIndex(runs: readonly TextRun<Node>[], textOffset: number, layout: ViewLayout): number {
+  const pageLength = estimatePageLength(layout);
+  let pageCount = 0;
+  return runs.findIndex((run) => {
+    const length = Math.min(run.textOffset + run.length - textOffset, run.length);
+    if (length > 0) pageCount += isBlockImage(run) ? 1 : length / pageLength;
+    return pageCount >= LOOKAHEAD_PAGE_COUNT;
+  });
+}
+
+export function isDeferred(element: Element): boolean {
+  return element.closest(`[${DEFERRED_ATTRIBUTE}]`) !== null;
 }
 
 /** Returns the blocks after the one that contains `node`, at every level of nested flow containers. */
@@ -34,9 +54,8 @@ export class DeferredContent {
 
   constructor(private readonly body: Element) {}
 
-  deferAfterOffset({ runs }: ExtractedText<Node>, textOffset: number, layout: ViewLayout): void {
-    const endOffset = textOffset + estimatePageLength(layout) * LOOKAHEAD_PAGE_COUNT;
-    const lastRunIndex = runs.findIndex((run) => run.textOffset + run.length >= endOffset);
+  deferAfterOffset(runs: readonly TextRun<Node>[], textOffset: number, layout: ViewLayout): void {
+    const lastRunIndex = findLastRunIndex(runs, textOffset, layout);
     const lastRun = runs[lastRunIndex];
     this.blocks = lastRun ? listBlocksAfter(this.body, lastRun.source) : [];
     this.runCount = this.blocks.length > 0 ? lastRunIndex + 1 : undefined;

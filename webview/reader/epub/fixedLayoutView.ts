@@ -32,7 +32,7 @@ export class FixedLayoutView extends FrameView implements SectionView {
 
   async applyLayout(layout: ViewLayout): Promise<void> {
     await this.applyTranslation(layout);
-    await this.waitForImages();
+    await this.loadImages();
     const [image] = this.frame.document.images;
     const pageSize =
       this.viewport ??

@@ -5,6 +5,7 @@ import { extractDomText } from '../text/domText';
 import { createMarkContainer, unpublishSection, type RenderedSection } from '../text/renderedSections';
 import { SectionTranslation } from '../translation/sectionTranslation';
 import type { Size, ViewLayout } from '../types';
+import { isDeferred } from './deferredContent';
 import type { Frame, FramePool } from './framePool';
 import type { LoadedSection } from './sectionLoader';
 
@@ -65,7 +66,14 @@ export abstract class FrameView {
     iframe.setAttribute('aria-label', layout.settings.labels.page);
   }
 
-  protected async waitForImages(): Promise<void> {
-    await Promise.all([...this.frame.document.images].map(waitForImage));
+  /** Loads every image that takes part in the layout. */
+  protected async loadImages(): Promise<void> {
+    const images = [...this.frame.document.images].filter((image) => !isDeferred(image));
+    await Promise.all(
+      images.map(async (image) => {
+        await this.section.loadImageSource?.(image);
+        await waitForImage(image);
+      }),
+    );
   }
 }

@@ -42,13 +42,13 @@ export class ReflowableView extends FrameView implements SectionView {
     const hasNewContent = await this.applyTranslation(layout);
     this.deferredContent.restoreContent();
     if (requiredOffset !== undefined && !layout.settings.translation)
-      this.deferredContent.deferAfterOffset(this.sectionText, requiredOffset, layout);
+      this.deferredContent.deferAfterOffset(this.sectionText.runs, requiredOffset, layout);
     this.resizeView(layout, layout.size);
     this.moveSpacer(0);
     this.updateStyles(layout);
     if (!this.layoutStyle.isConnected) this.installStyles(layout);
     else if (hasNewContent) this.updateColumnFlow(layout);
-    await this.waitForImages();
+    await this.loadImages();
     // A font starts to load only when a layout needs it.
     root.getBoundingClientRect();
     if (fonts.status === 'loading') await fonts.ready;

@@ -1,7 +1,5 @@
-import type { FontObfuscation } from '@/books/epub/encryption';
 import {
   formatResourceUrl,
-  RESOURCE_URL_PATTERN,
   type PreparedStylesheet,
   type ResourceReference,
   type SectionFile,
@@ -11,49 +9,26 @@ import { containsLetter } from '@/books/text/characters';
 import { readStoredFile } from '@/webview/shared/files';
 
 import { setElementTarget } from '../input/targets';
+import { ResourceLoader } from './resourceLoader';
 
 export interface LoadedSection {
   readonly sectionIndex: number;
-  /** A detached `<html>` element with its stylesheets inlined and its resources as blob URLs. */
+  /** A detached `<html>` element with its stylesheets inlined and its other resources as blob URLs. */
   readonly root: HTMLElement;
   /** The language of the publication, used to hyphenate a section that declares none. */
   readonly bookLanguage?: string | null;
   /** False or absent when the next section continues the same text. */
   readonly endsChapter?: boolean;
+  /** Reads the file of `image` and sets its `src`, which every `<img>` of `root` lacks at first. */
+  loadImageSource?(image: HTMLImageElement): Promise<void>;
   releaseResources(): void;
-}
-
-type ResourceUrls = Map<number, string>;
-
-async function deobfuscateFont(font: Blob, { key, byteCount }: FontObfuscation): Promise<Blob> {
-  const header = new Uint8Array(await font.slice(0, byteCount).arrayBuffer());
-  return new Blob([
-    header.map((byte, index) => byte ^ (key[index % key.length] ?? 0)),
-    font.slice(byteCount),
-  ]);
-}
-
-function replaceResourceUrls(text: string, urls: ResourceUrls): string {
-  return text.replace(RESOURCE_URL_PATTERN, (_, resourceId: string) => urls.get(Number(resourceId)) ?? '');
-}
-
-function applyResourceUrls(root: Element, urls: ResourceUrls): void {
-  for (const style of root.querySelectorAll('style'))
-    style.textContent = replaceResourceUrls(style.textContent, urls);
-  for (const element of root.querySelectorAll('[src], [poster], [style], [*|href]:not(a)')) {
-    for (const attribute of element.attributes) attribute.value = replaceResourceUrls(attribute.value, urls);
-  }
-}
-
-function revokeUrls(urls: ResourceUrls): void {
-  urls.forEach((url) => URL.revokeObjectURL(url));
 }
 
 /** Reads the prepared sections of one book. Stylesheets are loaded once and shared between sections. */
 export class SectionLoader {
   private readonly paths;
   private readonly stylesheets = new Map<number, Promise<string>>();
-  private readonly stylesheetUrls: ResourceUrls[] = [];
+  private readonly stylesheetResources: ResourceLoader[] = [];
   private readonly prefetchedFiles = new Map<number, Promise<string | null>>();
 
   constructor(bookId: string) {
@@ -72,21 +47,20 @@ export class SectionLoader {
     const json = (await this.prefetchedFiles.get(sectionIndex)) ?? (await this.readSectionFile(sectionIndex));
     this.prefetchedFiles.delete(sectionIndex);
     const section: SectionFile = JSON.parse(json);
-    const [urls, stylesheets] = await Promise.all([
-      this.loadResources(section.resources),
+    const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
+    const root = sectionDocument.documentElement;
+    // A tap on the cover shows the bars, as on any other first page.
+    const isCover = sectionIndex === 0 && !containsLetter(sectionDocument.body.textContent);
+    if (!isCover) this.registerImages(sectionDocument, section.resources);
+    const resources = new ResourceLoader(this.paths.archiveDirectory, section.resources);
+    const [, stylesheets] = await Promise.all([
+      resources.resolveElementUrls(root),
       Promise.all(
         section.stylesheetIds.map((resourceId) =>
           this.loadStylesheet(resourceId, section.embeddedStylesheets[resourceId]),
         ),
       ),
     ]);
-    const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
-    if (urls.size > 0) {
-      // A tap on the cover shows the bars, as on any other first page.
-      const isCover = sectionIndex === 0 && !containsLetter(sectionDocument.body.textContent);
-      if (!isCover) this.registerImages(sectionDocument, section.resources);
-      applyResourceUrls(sectionDocument.documentElement, urls);
-    }
     // The links are in the order of `stylesheetIds`.
     sectionDocument.querySelectorAll('link').forEach((link, index) => {
       link.replaceWith(
@@ -96,11 +70,16 @@ export class SectionLoader {
         }),
       );
     });
-    return { sectionIndex, root: sectionDocument.documentElement, releaseResources: () => revokeUrls(urls) };
+    return {
+      sectionIndex,
+      root,
+      loadImageSource: (image) => resources.loadImageSource(image),
+      releaseResources: () => resources.revokeUrls(),
+    };
   }
 
   disposeLoader(): void {
-    this.stylesheetUrls.forEach(revokeUrls);
+    for (const resources of this.stylesheetResources) resources.revokeUrls();
   }
 
   private readSectionFile(sectionIndex: number): Promise<string> {
@@ -117,15 +96,6 @@ export class SectionLoader {
     }
   }
 
-  private async loadResources(resources: readonly ResourceReference[]): Promise<ResourceUrls> {
-    const entries = resources.map(async ({ id, path, mediaType, obfuscation }) => {
-      const file = await readStoredFile(`${this.paths.archiveDirectory}/${path}`, 'blob');
-      const content = obfuscation ? await deobfuscateFont(file, obfuscation) : file;
-      return [id, URL.createObjectURL(content.slice(0, content.size, mediaType))] as const;
-    });
-    return new Map(await Promise.all(entries));
-  }
-
   private loadStylesheet(resourceId: number, embeddedCopy?: PreparedStylesheet): Promise<string> {
     const stylesheet = this.stylesheets.get(resourceId) ?? this.readStylesheet(resourceId, embeddedCopy);
     this.stylesheets.set(resourceId, stylesheet);
@@ -136,8 +106,8 @@ export class SectionLoader {
   private async readStylesheet(resourceId: number, embeddedCopy?: PreparedStylesheet): Promise<string> {
     const { css, resources }: PreparedStylesheet =
       embeddedCopy ?? JSON.parse(await readStoredFile(this.paths.getStylesheet(resourceId), 'text'));
-    const urls = await this.loadResources(resources);
-    this.stylesheetUrls.push(urls);
-    return replaceResourceUrls(css, urls);
+    const stylesheetResources = new ResourceLoader(this.paths.archiveDirectory, resources);
+    this.stylesheetResources.push(stylesheetResources);
+    return stylesheetResources.resolveUrls(css);
   }
 }
