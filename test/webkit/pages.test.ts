@@ -23,7 +23,7 @@ const BOOK_FACTORIES = {
   EPUB: () =>
     createEpub({
       chapters: [
-        `<p>${SENTENCE}</p><img src="cover.png" onload="${SCRIPT}"/><script>${SCRIPT}</script><script src="book.js"/>${createChapterBody(1)}`,
+        `<p>${SENTENCE}</p><img src="cover.png" onload="${SCRIPT}"/><script>${SCRIPT}</script><script src="book.js"/><blockquote>${'incomprehensible international understanding of communication '.repeat(10)}</blockquote>${createChapterBody(1)}`,
       ],
       items: '<item id="cover" href="cover.png" media-type="image/png" properties="cover-image"/>',
       files: { 'OEBPS/book.js': SCRIPT, 'OEBPS/cover.png': createPng() },
@@ -53,7 +53,7 @@ async function importInWebKit(format) {
   return importBook(BOOK_FACTORIES[format]()).finally(disconnectPage);
 }
 
-async function openInWebKit(format, layout = 'paged') {
+async function openInWebKit(format, prefs = {}) {
   const book = await importInWebKit(format);
   const host = Object.fromEntries(Object.keys(readerHostMethods).map((name) => [name, vi.fn()]));
   const connection = new PageConnection('reader', readerMethods, readerHostMethods, host);
@@ -65,7 +65,7 @@ async function openInWebKit(format, layout = 'paged') {
     file: { path: book.filePath, size: book.fileSize },
     position: START_POSITION,
     settings: {
-      ...readingPrefsSchema.parse({ layout }),
+      ...readingPrefsSchema.parse(prefs),
       colors: readingThemes.light,
       overridesColors: false,
       labels: { page: 'Page', sectionFailed: 'Failed', retry: 'Retry' },
@@ -132,7 +132,7 @@ describe.each(Object.keys(BOOK_FACTORIES))('%s', (format) => {
   });
 
   test.each(['paged', 'vertical'])('a mark covers the selected word in the %s layout', async (layout) => {
-    const { host, page } = await openInWebKit(format, layout);
+    const { host, page } = await openInWebKit(format, { layout });
     const { box, range } = await selectWord(host, 'lighthouse');
     const marks = [{ id: 'mark', range, color: 'yellow', opacity: 0.35 }];
 
@@ -178,4 +178,21 @@ test('the content security policy blocks a script that reaches a section frame',
       })),
     )
     .toEqual({ hasViolation: true, hasExecuted: false });
+});
+
+test('justified text is hyphenated', async () => {
+  await openInWebKit('EPUB', { isJustified: true });
+
+  const hasDividedWord = await webkit.runScript(() => {
+    const { contentDocument } = document.querySelector('.section[style*="visible"] iframe');
+    const text = contentDocument.querySelector('blockquote').firstChild;
+    const range = contentDocument.createRange();
+    return [...text.data.matchAll(/\S+/g)].some(({ index, 0: word }) => {
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      return range.getBoundingClientRect().height > range.getClientRects()[0].height * 1.5;
+    });
+  });
+
+  expect(hasDividedWord).toBe(true);
 });
