@@ -18,6 +18,7 @@ export function ReaderControls() {
   const { isDark } = useTheme();
   const status = useReaderSession(({ session }) => session?.status);
   const hasPainted = useReaderSession(({ session }) => session?.hasPainted);
+  const isSlowToOpen = useReaderSession(({ session }) => session?.isSlowToOpen);
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const hasOpenOverlay = useHasOpenOverlay();
   useScreenPrefs();
@@ -31,7 +32,7 @@ export function ReaderControls() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {status === 'loading' && <ReaderLoading />}
+      {status === 'loading' && isSlowToOpen && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
       {status === 'ready' && areBarsVisible && <TopBar />}
       <ReaderPanelHost />

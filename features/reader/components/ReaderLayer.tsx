@@ -6,7 +6,7 @@ import { layerStyles } from '@/components/layerStyles';
 import { PageWebView } from '@/components/PageWebView';
 import { ThemedView } from '@/components/theme';
 import { useIsReaderFocused } from '@/services/reading/readerFocus';
-import { useReaderSession, type ReaderSession } from '@/services/reading/session';
+import { useReaderSession } from '@/services/reading/session';
 
 import { usePublishDisplaySettings } from '../hooks/usePublishDisplaySettings';
 import { useReadingTheme } from '../hooks/useReadingTheme';
@@ -20,11 +20,6 @@ import { ReaderControls } from './ReaderControls';
 
 const MIN_TOP_MARGIN = 16;
 
-/** Mounting the controls any earlier would delay the first page. */
-function needsControls({ hasPainted = false, isSlowToOpen = false, status }: ReaderSession): boolean {
-  return hasPainted || isSlowToOpen || status === 'failed';
-}
-
 export function ReaderLayer() {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -32,8 +27,6 @@ export function ReaderLayer() {
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
-  const showsControls =
-    useReaderSession(({ session }) => session && needsControls(session)) || areBarsVisible;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
 
@@ -66,7 +59,7 @@ export function ReaderLayer() {
       >
         {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
-      {isFocused && showsControls && <ReaderControls />}
+      {isFocused && <ReaderControls />}
     </ThemedView>
   );
 }
