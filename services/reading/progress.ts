@@ -14,6 +14,8 @@ export interface ProgressUpdate {
   book: Book;
   position: TextPosition;
   progress: number;
+  /** True for the page at which a book first opens. It has no timestamp, so a merged backup outranks it. */
+  isInitial?: boolean;
 }
 
 const enqueueTask = pLimit(1);
@@ -21,10 +23,10 @@ let pendingUpdate: ProgressUpdate | null = null;
 let throttleTimeout: ReturnType<typeof setTimeout> | null = null;
 
 /** Saves immediately, after any earlier save. Uses no timer, so it also works in the background. */
-export function saveProgress({ book, position, progress }: ProgressUpdate): Promise<void> {
+export function saveProgress({ book, position, progress, isInitial }: ProgressUpdate): Promise<void> {
   return enqueueTask(async () => {
     const location = await createLocation(book, createCollapsedRange(position));
-    await updateBook(book.id, { location, progress, locationUpdatedAt: Date.now() });
+    await updateBook(book.id, { location, progress, ...(!isInitial && { locationUpdatedAt: Date.now() }) });
   }).catch(showErrorToast);
 }
 

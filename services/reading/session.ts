@@ -55,8 +55,9 @@ export function reportLocation(sessionId: number, report: LocationReport): void 
 
   const isFirstReport = session.report === null;
   if (isFirstReport) setTimeout(() => updateSession(sessionId, { hasPainted: true }), FIRST_PAINT_DELAY_MS);
-  if (report.cause === 'turn' || report.cause === 'jump' || (isFirstReport && book.location === '')) {
-    scheduleProgressSave({ book, position: report.position, progress });
+  const hasMoved = report.cause === 'turn' || report.cause === 'jump';
+  if (hasMoved || (isFirstReport && book.location === '')) {
+    scheduleProgressSave({ book, position: report.position, progress, isInitial: !hasMoved && !report.isAtEnd });
   }
 }
 

@@ -4,7 +4,7 @@ import { loadManifest } from '@/services/content/preparedFiles';
 import { getAdapter } from '@/services/device';
 import { findBook } from '@/services/library/books';
 import { flushProgress, flushProgressOnBackground } from '@/services/reading/progress';
-import { reportLocation, useReaderSession } from '@/services/reading/session';
+import { reportLocation, updateSession, useReaderSession } from '@/services/reading/session';
 import { createPdf } from '@/test/support/books';
 import { importBook, setUpTemporaryLibrary } from '@/test/support/library';
 
@@ -51,5 +51,12 @@ test('a throttled position is saved when the app enters the background', async (
 test.each(['restore', 'layout'])('a %s report does not overwrite the saved location', async (cause) => {
   reportPage(0, cause);
   await flushProgress();
-  expect(findBook(book.id).locationUpdatedAt).toBeNull();
+  expect(findBook(book.id).location).toBe('');
+});
+
+test('a first opening saves its location without a timestamp', async () => {
+  updateSession(1, { book });
+  reportPage(0, 'restore');
+  await flushProgress();
+  expect(findBook(book.id)).toMatchObject({ location: '1', locationUpdatedAt: null });
 });
