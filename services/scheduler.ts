@@ -4,11 +4,12 @@ import { getAdapter } from '@/services/device';
 import { createDeferred } from '@/utils/deferred';
 
 /** CPU-bound workloads, highest priority first. */
-const PRIORITY_ORDER = ['speech', 'translation', 'indexing'] as const;
+const PRIORITY_ORDER = ['speech', 'backup', 'translation', 'indexing'] as const;
 export type Workload = (typeof PRIORITY_ORDER)[number];
 
 const activeTaskCounts = createStore<Record<Workload, number>>(() => ({
   speech: 0,
+  backup: 0,
   translation: 0,
   indexing: 0,
 }));

@@ -21,6 +21,7 @@ async function preparePdf(book: Book): Promise<void> {
   const manifest = await loadManifest(book);
   let { toc } = manifest;
   for (const [chunkIndex, startPageIndex] of manifest.chunkStartIndexes.entries()) {
+    if (!findBook(book.id)) return;
     const pages = await scheduleTask('indexing', () => loadTextChunk(book, chunkIndex));
     hasTextLayer ||= pages.some(({ text }) => containsLetter(text));
     toc = resolveOutlineOffsets(toc, pages, startPageIndex);
@@ -36,6 +37,7 @@ async function prepareBook(bookId: string): Promise<void> {
   await runJournaled(bookId, () =>
     book.format === 'pdf' ? preparePdf(book) : scheduleTask('indexing', () => prepareEpub(book)),
   );
+  if (!findBook(bookId)) return;
   if (book.format === 'epub') await recordUnpackedSize(bookId);
   await getDatabase().runStatement(
     'INSERT OR REPLACE INTO preparedBooks (bookId, cacheVersion) SELECT id, ? FROM books WHERE id = ?',

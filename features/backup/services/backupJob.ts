@@ -8,6 +8,7 @@ import type { PickedFile } from '@/services/device/system';
 import { createExportPath } from '@/services/exportPaths';
 import { i18n } from '@/services/i18n';
 import { flushProgress } from '@/services/reading/progress';
+import { scheduleTask } from '@/services/scheduler';
 import { saveSetting } from '@/services/settings';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { logError } from '@/utils/logging';
@@ -85,7 +86,7 @@ export function startExport(destination: BackupDestination): Promise<void> {
       'zip',
     );
     if (lastSharedPath) await getAdapter('files').deletePath(lastSharedPath);
-    await exportBackup(path, options);
+    await scheduleTask('backup', () => exportBackup(path, options));
     await (destination === 'cloud' ? uploadToCloud(path, startedAt) : shareBackup(path));
     trackEvent('backup_exported');
     return null;
@@ -101,7 +102,7 @@ export async function startRestore(source: BackupDestination): Promise<void> {
   const file = await pickBackupFile(source).catch(showErrorToast);
   if (!file) return;
   await runJob('restore', 'read', async (options) => {
-    const backup = await openBackup(file, options).finally(() => getAdapter('filePicker').releaseFile(file));
+    const backup = await scheduleTask('backup', () => openBackup(file, options)).finally(() => getAdapter('filePicker').releaseFile(file));
     return {
       operation: 'restore',
       status: 'confirming',
