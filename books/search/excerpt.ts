@@ -1,4 +1,4 @@
-import { getBodyText } from '@/books/text/bodyText';
+import { collapseDotLeaders, getBodyText } from '@/books/text/bodyText';
 import type { OffsetRange } from '@/books/text/extractText';
 import type { SectionText } from '@/books/text/types';
 
@@ -17,7 +17,7 @@ export interface Excerpt {
 }
 
 function getSingleLine(section: SectionText, start: number, end: number): string {
-  return getBodyText(section, start, end).replace(/\s+/g, ' ');
+  return collapseDotLeaders(getBodyText(section, start, end)).replace(/\s+/g, ' ');
 }
 
 function getTextBefore(section: SectionText, offset: number): string {

@@ -1,3 +1,4 @@
+import { collapseDotLeaders } from '@/books/text/bodyText';
 import { extractSentences } from '@/books/text/sentences';
 import { BLOCK_SEPARATOR, type SectionText, type TextPosition, type TextRange } from '@/books/text/types';
 
@@ -24,7 +25,7 @@ export function buildUtterances(section: SectionText, sectionIndex: number): Utt
     const nextStart = sentences[index + 1]?.start;
     return {
       range: { start: { sectionIndex, offset: start }, end: { sectionIndex, offset: end } },
-      text,
+      text: collapseDotLeaders(text),
       isHeading: kinds.includes('heading'),
       isParagraphEnd: nextStart === undefined || section.text.slice(end, nextStart).includes(BLOCK_SEPARATOR),
     };

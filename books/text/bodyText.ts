@@ -1,6 +1,8 @@
 import type { OffsetRange } from './extractText';
 import { OBJECT_CHARACTER, type SectionText } from './types';
 
+const DOT_LEADER = /(?: ?\.){5,}/g;
+
 /** Returns the parts of the text from `start` to `end` that are outside every ruby and marker span. */
 export function listBodyRanges({ text, spans }: SectionText, start = 0, end = text.length): OffsetRange[] {
   const ranges: OffsetRange[] = [];
@@ -22,4 +24,9 @@ export function getBodyText(section: SectionText, start?: number, end?: number):
     .join('')
     .replaceAll(OBJECT_CHARACTER, '')
     .replace(/ {2,}/g, ' ');
+}
+
+/** Replaces each row of dots, as in a printed table of contents, with an ellipsis. */
+export function collapseDotLeaders(text: string): string {
+  return text.replace(DOT_LEADER, '…');
 }

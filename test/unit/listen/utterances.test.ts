@@ -33,6 +33,7 @@ async function createPrintedPdf(pages) {
 
 test.each([
   ['lines of punctuation', '<p>One.</p><p>* * *</p><p>…</p><p>Two.</p>', ['One.', 'Two.']],
+  ['a dot leader', '<p>Tides . . . . . . . . 12</p>', ['Tides…', '12']],
   ['titles', '<p>Dr. Lee met Mrs. Roe.</p>', ['Dr. Lee met Mrs. Roe.']],
   ['an inline drop cap', '<p><span style="float:left">T</span>he end.</p>', ['The end.']],
   ['a block drop cap', '<div style="float:left">T</div><p>he end.</p>', ['The end.']],
