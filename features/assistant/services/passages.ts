@@ -15,6 +15,8 @@ const MIN_PASSAGE_LENGTH = 250;
 const MAX_PASSAGE_LENGTH = 700;
 /** Stands in for a chapter in a PDF without an outline. */
 const FALLBACK_CHAPTER_PAGE_COUNT = 10;
+/** Project Gutenberg puts its header and its licence outside these two lines. */
+const GUTENBERG_MARKER = /\*{3} ?(START|END) OF TH(?:E|IS) PROJECT GUTENBERG.*/;
 
 export const WHOLE_BOOK_RANGE: TextRange = {
   start: START_POSITION,
@@ -27,6 +29,19 @@ function getPassageLength(text: string): number {
   if (paragraphEnd >= 0) return paragraphEnd + 1;
   if (text.length < MAX_PASSAGE_LENGTH) return text.length;
   return splitSentences(text).at(-1)?.start || findSplitOffset(text);
+}
+
+function removeGutenbergLicense(passages: Passage[]): Passage[] {
+  let isLicense = false;
+  return passages.flatMap((passage) => {
+    const marker = GUTENBERG_MARKER.exec(passage.text);
+    if (!marker) return isLicense ? [] : passage;
+    isLicense = marker[1] === 'END';
+    const text = isLicense
+      ? passage.text.slice(0, marker.index)
+      : passage.text.slice(marker.index + marker[0].length);
+    return containsLetter(text) ? { ...passage, text: text.trim() } : [];
+  });
 }
 
 /** Splits the text in `range` into passages, in reading order. */
@@ -52,12 +67,22 @@ export async function loadPassages(book: Book, { start, end }: TextRange): Promi
       offset += length;
     }
   }
-  return passages;
+  return removeGutenbergLicense(passages);
 }
 
-/** Returns the range between the contents entries around `position`. */
+function isDirectlyAfter(position: TextPosition, previousPosition?: TextPosition): boolean {
+  return (
+    position.sectionIndex === previousPosition?.sectionIndex &&
+    position.offset - previousPosition.offset < MIN_PASSAGE_LENGTH
+  );
+}
+
+/** Returns the range between the contents entries around `position`. Stacked headings count as one. */
 export function getChapterRange({ toc, format }: BookManifest, position: TextPosition): TextRange {
-  const starts = toc.flatMap((entry) => entry.position ?? []).sort(comparePositions);
+  const starts = toc
+    .flatMap((entry) => entry.position ?? [])
+    .sort(comparePositions)
+    .filter((start, index, positions) => !isDirectlyAfter(start, positions[index - 1]));
   if (starts.length === 0) {
     const sectionCount = format === 'pdf' ? FALLBACK_CHAPTER_PAGE_COUNT : 1;
     const sectionIndex = position.sectionIndex - (position.sectionIndex % sectionCount);

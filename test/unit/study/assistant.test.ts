@@ -6,6 +6,7 @@ import { startLoopbackServer } from '@/dev/node/loopbackServer';
 import { REMOTE_PROVIDER_IDS } from '@/constants/aiProviders';
 import { readApiKey, saveApiKey } from '@/features/assistant/services/apiKeys';
 import { runTask } from '@/features/assistant/services/conversation';
+import { getChapterRange, loadPassages, WHOLE_BOOK_RANGE } from '@/features/assistant/services/passages';
 import { resolveCitations } from '@/features/assistant/services/prompts';
 import { listModels, PROVIDER_APIS } from '@/features/assistant/services/providers';
 import { getConversation } from '@/features/assistant/store';
@@ -193,6 +194,22 @@ describe('the default assistant', () => {
 
     expect(answer.citations.map(({ position }) => position.sectionIndex)).toEqual([...Array(10).keys()]);
   });
+});
+
+test('passages omit the Project Gutenberg licence', async () => {
+  const chapters = [
+    '<p>She woke.</p><p>*** END OF THE PROJECT GUTENBERG EBOOK TIDES ***</p>',
+    '<p>Terms</p>',
+  ];
+  const passages = await loadPassages(await importBook(createEpub({ chapters })), WHOLE_BOOK_RANGE);
+
+  expect(passages.map(({ text }) => text)).toEqual(['She woke.']);
+});
+
+test('the range of a chapter heading includes the section directly below it', () => {
+  const toc = [0, 40, 900].map((offset) => ({ position: { sectionIndex: 3, offset } }));
+
+  expect(getChapterRange({ toc }, toc[0].position).end).toEqual(toc[2].position);
 });
 
 test('citation markers are renumbered, and invalid ones are removed', () => {
