@@ -15,7 +15,7 @@ import { useSettings } from '@/services/settings';
 import { showToast } from '@/services/toasts';
 import { logError } from '@/utils/logging';
 
-import { getChapterLabel, updatePlayer, usePlayer, type Playback } from '../store';
+import { getChapterLabel, setOpenSheet, updatePlayer, usePlayer, type Playback } from '../store';
 import { isSleepTimerDue } from './sleepTimer';
 import { SpeechQueue, type SpeechQueueListener } from './speechQueue';
 import { releaseSynthesizer } from './synthesizer';
@@ -112,7 +112,10 @@ async function createQueue(playback: Playback): Promise<void> {
   const generation = queueGeneration;
   const voice = await loadVoice(playback.language, playback.book.id);
   if (generation !== queueGeneration) return;
-  if (!voice) return updatePlayer({ voice: null, isPlaying: false, isBuffering: false, openSheet: 'voices' });
+  if (!voice) {
+    if (usePlayer.getState().isPlaying) setOpenSheet('voices');
+    return updatePlayer({ voice: null, isPlaying: false, isBuffering: false });
+  }
   if (!playlist) {
     const newPlaylist = await getAdapter('audio').createPlaylist(handlePlaylistStatus);
     if (generation !== queueGeneration) return newPlaylist.releasePlaylist();

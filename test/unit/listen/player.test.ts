@@ -213,3 +213,11 @@ test('Play after a player error repeats the sentence on a new playlist', async (
   await waitUntil(() => phone.playlist !== failedPlaylist && phone.playlist.isPlaying);
   expect(getSpokenText()).toBe('Ann rose early.');
 });
+
+test('a paused player does not ask for the missing voice of an override language', async () => {
+  const book = await playChapters(CHAPTERS);
+  setPlaying(false);
+  setSpeechOverride(book.id, { language: 'fr', loadText: async ({ text }) => text });
+  await waitUntil(() => usePlayer.getState().voice === null);
+  expect(usePlayer.getState().openSheet).toBeNull();
+});
