@@ -57,7 +57,12 @@ export function reportLocation(sessionId: number, report: LocationReport): void 
   if (isFirstReport) setTimeout(() => updateSession(sessionId, { hasPainted: true }), FIRST_PAINT_DELAY_MS);
   const hasMoved = report.cause === 'turn' || report.cause === 'jump';
   if (hasMoved || (isFirstReport && book.location === '')) {
-    scheduleProgressSave({ book, position: report.position, progress, isInitial: !hasMoved && !report.isAtEnd });
+    scheduleProgressSave({
+      book,
+      position: report.position,
+      progress,
+      isInitial: !hasMoved && !report.isAtEnd,
+    });
   }
 }
 

@@ -102,7 +102,9 @@ export async function startRestore(source: BackupDestination): Promise<void> {
   const file = await pickBackupFile(source).catch(showErrorToast);
   if (!file) return;
   await runJob('restore', 'read', async (options) => {
-    const backup = await scheduleTask('backup', () => openBackup(file, options)).finally(() => getAdapter('filePicker').releaseFile(file));
+    const backup = await scheduleTask('backup', () => openBackup(file, options)).finally(() =>
+      getAdapter('filePicker').releaseFile(file),
+    );
     return {
       operation: 'restore',
       status: 'confirming',

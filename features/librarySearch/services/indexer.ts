@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { BookManifest } from '@/books/manifest';
 import { CACHE_VERSION_NAME, getBookPaths, PREPARED_ROOT } from '@/books/storageLayout';
 import { isPreparationPending } from '@/services/content/preparationQueue';
+import { loadTextChunk } from '@/services/content/preparedFiles';
 import { getAdapter } from '@/services/device';
 import { findBook, useBookStore, type Book } from '@/services/library/books';
 import { getSession, useReaderSession } from '@/services/reading/session';
@@ -49,9 +50,12 @@ async function indexBook(book: Book): Promise<boolean> {
   const manifest: BookManifest = JSON.parse(await files.readText(paths.manifest));
   const writer = await createIndexWriter(book.id);
   for (const [chunkIndex, startSectionIndex] of manifest.chunkStartIndexes.entries()) {
-    const json = await files.readText(paths.getTextChunk(chunkIndex));
+    const json = await files.readText(paths.getTextChunk(chunkIndex)).catch(() => null);
     await waitForClosedReader();
-    await scheduleTask('indexing', () => writer.addSections(JSON.parse(json), startSectionIndex));
+    if (!findBook(book.id)) return false;
+    await scheduleTask('indexing', async () =>
+      writer.addSections(json ? JSON.parse(json) : await loadTextChunk(book, chunkIndex), startSectionIndex),
+    );
   }
   await writer.markComplete(getTextVersion(book));
   return true;

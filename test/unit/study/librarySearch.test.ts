@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { getBookPaths } from '@/books/storageLayout';
 import { updateIndex, useIndexStatus } from '@/features/librarySearch/services/indexer';
 import {
   createIndexWriter,
@@ -10,6 +11,8 @@ import {
 } from '@/features/librarySearch/services/searchIndex';
 import { searchLibrary } from '@/features/librarySearch/services/searchLibrary';
 import { enqueuePreparation } from '@/services/content/preparationQueue';
+import { clearParsedFiles } from '@/services/content/preparedFiles';
+import { getAdapter } from '@/services/device';
 import { deleteBooks } from '@/services/library/deleteBooks';
 import { converter } from '@/services/pages/converter';
 import { useReaderSession } from '@/services/reading/session';
@@ -63,6 +66,14 @@ test('a deleted book leaves the index', async () => {
 test('a partly indexed book is indexed again', async () => {
   const book = await importText('gulls');
   await createIndexWriter(book.id);
+
+  expect(await findExcerpts('gulls')).toHaveLength(1);
+});
+
+test('a missing text file is rebuilt for the index', async () => {
+  const book = await importBook(createPdf({ pages: ['Grey gulls'] }));
+  await getAdapter('files').deletePath(getBookPaths(book.id).getTextChunk(0));
+  clearParsedFiles();
 
   expect(await findExcerpts('gulls')).toHaveLength(1);
 });
