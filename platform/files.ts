@@ -66,5 +66,6 @@ export const files: FileStore = {
     await source.move(getDirectory(destinationPath));
   },
   deletePath: async (path) => findEntry(path)?.delete(),
-  hashFile: async (path) => getFile(path).digest('SHA-256'),
+  // On iOS, `File.digest` reads without an autorelease pool, so the whole file accumulates in memory.
+  hashFile: (path) => blobUtil.fs.hash(getAbsolutePath(path), 'sha256'),
 };

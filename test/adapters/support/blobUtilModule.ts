@@ -1,4 +1,5 @@
 // The native module of react-native-blob-util. It does not percent-decode paths.
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 
 import { cacheDirectory, documentDirectory } from './sandbox';
@@ -16,6 +17,7 @@ export const blobUtilModule = {
     });
   },
   excludeFromBackupKey: jest.fn(async () => undefined),
+  hash: async (filePath, algorithm) => createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
   stat: (filePath, callback) => callback(null, { size: fs.statSync(filePath).size }),
   async slice(sourcePath, destinationPath, startOffset, endOffset) {
     fs.writeFileSync(destinationPath, fs.readFileSync(sourcePath).subarray(startOffset, endOffset));
