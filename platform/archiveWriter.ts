@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { NO_COMPRESSION, subscribe, zip } from 'react-native-zip-archive';
 
 import type { ArchiveWriter } from '@/services/device/backup';
@@ -9,9 +10,10 @@ export const archiveWriter: ArchiveWriter = {
   async writeArchive({ sourceDirectories, archivePath, signal, onProgress }) {
     await ensureDirectory(getParentPath(archivePath));
     const targetPath = getAbsolutePath(archivePath);
-    // Progress events are global, so those of a concurrent import are filtered out.
+    // Progress events are global. On iOS, those of an extraction name an entry and those of `zip` name nothing.
+    const eventPath = Platform.OS === 'ios' ? '' : targetPath;
     const subscription = subscribe(
-      ({ filePath, progress }) => filePath === targetPath && onProgress(progress),
+      ({ filePath, progress }) => filePath === eventPath && onProgress(progress),
     );
     try {
       await zip(sourceDirectories.map(getAbsolutePath), targetPath, {

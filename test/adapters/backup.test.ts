@@ -11,7 +11,7 @@ function createRequest(signal = new AbortController().signal) {
     sourceDirectories: ['books', 'content'],
     archivePath: 'staging/backup.zip',
     signal,
-    onProgress() {},
+    onProgress: jest.fn(),
   };
 }
 
@@ -23,6 +23,13 @@ test('writeArchive puts the content of each source directory at the archive root
     'id/book.epub',
     'manifest.json',
   ]);
+});
+
+test('writeArchive reports its progress', async () => {
+  await files.writeFile('books/id/book.epub', 'book');
+  const request = { ...createRequest(), sourceDirectories: ['books'] };
+  await archiveWriter.writeArchive(request);
+  expect(request.onProgress).toHaveBeenCalledWith(1);
 });
 
 test('writeArchive rejects when its signal is aborted', async () => {

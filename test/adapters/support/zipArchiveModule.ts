@@ -2,6 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { DeviceEventEmitter, Platform } from 'react-native';
+
 async function readEntries(archivePath) {
   // Loaded on demand, because every test file runs this module.
   const zip = await jest.requireActual('jszip').loadAsync(fs.readFileSync(archivePath));
@@ -33,6 +35,8 @@ export const zipArchiveModule = {
       }
     }
     fs.writeFileSync(archivePath, await zip.generateAsync({ type: 'nodebuffer' }));
+    const filePath = Platform.select({ ios: '', android: archivePath });
+    DeviceEventEmitter.emit('zipArchiveProgressEvent', { filePath, progress: 1 });
     return archivePath;
   },
   async unzip(archivePath, outputDirectory, _charset, selectedPaths) {
