@@ -10,7 +10,7 @@ import { describeExternalFile } from './externalFiles';
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 /** Returns null when the user cancels. */
-export function pickSystemDirectory(): Promise<Directory | null> {
+function pickSystemDirectory(): Promise<Directory | null> {
   return Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
     if (CANCELLATION_CODES.includes(error.code)) return null;
     throw error;

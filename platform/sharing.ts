@@ -1,18 +1,27 @@
-import { File } from 'expo-file-system';
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '@/services/device/sharing';
+import { getBaseName } from '@/utils/paths';
 
-import { pickSystemDirectory } from './filePicker';
 import { getStorageUri } from './storagePaths';
 
 export const sharing: Sharing = {
   shareFile: (path, { mimeType, title }) => shareAsync(getStorageUri(path), { mimeType, dialogTitle: title }),
   async saveFile(path, mimeType) {
-    const directory = await pickSystemDirectory();
-    if (!directory) return false;
-    const source = new File(getStorageUri(path));
-    await directory.createFile(source.name, mimeType).write(await source.bytes());
-    return true;
+    try {
+      // Without `copy`, iOS moves the file.
+      const [result] = await saveDocuments({
+        sourceUris: [getStorageUri(path)],
+        fileName: getBaseName(path),
+        mimeType,
+        copy: true,
+      });
+      if (result.error) throw new Error(`saveDocuments failed: ${result.error}`);
+      return true;
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
+      throw error;
+    }
   },
 };

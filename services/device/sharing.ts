@@ -10,6 +10,6 @@ export interface Sharing {
    * user shares or cancels, because the system does not tell the two apart.
    */
   shareFile(path: string, options: ShareOptions): Promise<void>;
-  /** Copies the small file at `path` to a directory that the user picks. Returns false when the user cancels. */
+  /** Copies the file at `path` to a location that the user picks. Returns false when the user cancels. */
   saveFile(path: string, mimeType: string): Promise<boolean>;
 }

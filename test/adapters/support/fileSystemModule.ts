@@ -1,5 +1,4 @@
 // The native module of expo-file-system. As on a phone, no write creates a missing parent directory.
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -56,14 +55,6 @@ class FileSystemFile extends FileSystemPath {
     fs.writeFileSync(this.absolutePath, content, { encoding, flag: append ? 'a' : 'w' });
   }
 
-  async digest(algorithm) {
-    return createHash(algorithm).update(fs.readFileSync(this.absolutePath)).digest('hex');
-  }
-
-  async bytes() {
-    return new Uint8Array(fs.readFileSync(this.absolutePath));
-  }
-
   open(mode) {
     const descriptor = fs.openSync(this.absolutePath, mode);
     return {
@@ -98,12 +89,6 @@ class FileSystemDirectory extends FileSystemPath {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('Directory already exists');
     if (!this.exists) fs.mkdirSync(this.absolutePath, { recursive: intermediates });
-  }
-
-  createFile(name) {
-    const filePath = path.join(this.absolutePath, name);
-    fs.writeFileSync(filePath, '', { flag: 'wx' });
-    return { uri: convertPathToUri(filePath) };
   }
 
   listAsRecords() {
