@@ -1,3 +1,4 @@
+/** iOS binds every number as a REAL. A column converts it, but an expression that needs an INTEGER must cast. */
 export type SqlValue = string | number | null;
 
 /** A database consists of its file name followed by each of these suffixes. */

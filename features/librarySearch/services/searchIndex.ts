@@ -71,10 +71,11 @@ export async function removeFromIndex(bookId: string): Promise<void> {
       [bookId],
     );
     if (!row) return;
-    await transaction.runStatement('DELETE FROM blocks WHERE rowid >= ? AND rowid < ?', [
-      row.bookKey * ROWS_PER_BOOK,
-      (row.bookKey + 1) * ROWS_PER_BOOK,
-    ]);
+    // FTS5 scans the whole table for a bound that is not an INTEGER.
+    await transaction.runStatement(
+      'DELETE FROM blocks WHERE rowid >= CAST(? AS INTEGER) AND rowid < CAST(? AS INTEGER)',
+      [row.bookKey * ROWS_PER_BOOK, (row.bookKey + 1) * ROWS_PER_BOOK],
+    );
   });
 }
 
