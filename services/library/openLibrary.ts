@@ -1,5 +1,5 @@
 import { finishFileOperations } from '@/services/backup/fileOperations';
-import { openLibraryDatabase } from '@/services/database';
+import { getDatabase, openLibraryDatabase, type Database } from '@/services/database';
 import { loadInterruptedDownloads } from '@/services/downloads';
 import { loadReadingPrefs } from '@/services/reading/readingPrefs';
 import { loadSettings } from '@/services/settings';
@@ -8,9 +8,15 @@ import { cleanUpStorage } from './bookFiles';
 import { loadBooks } from './books';
 import { loadCollections } from './collections';
 
-/** Migrates the database, recovers from an interrupted run, and loads the settings and the books. */
+let loadedDatabase: Database | null = null;
+
+/**
+ * Migrates the database, recovers from an interrupted run, and loads the settings and the books. Has no
+ * effect on an open library: Android can remount the app in a live process, whose staged files are in use.
+ */
 export async function openLibrary(): Promise<void> {
   await openLibraryDatabase();
+  if (getDatabase() === loadedDatabase) return;
   await Promise.all([
     loadSettings(),
     loadReadingPrefs(),
@@ -19,4 +25,5 @@ export async function openLibrary(): Promise<void> {
     finishFileOperations().then(cleanUpStorage),
     loadInterruptedDownloads(),
   ]);
+  loadedDatabase = getDatabase();
 }

@@ -146,6 +146,7 @@ export async function createBackupFile() {
 
 export async function restoreBackupFile(file, mode = 'merge') {
   await commitRestore((await openBackup(file, OPERATION_OPTIONS)).records, mode);
+  await closeLibraryDatabase();
   await openLibrary();
 }
 
