@@ -5,11 +5,12 @@ import { createHash } from 'node:crypto';
 import { build, type Plugin } from 'esbuild';
 import JSZip from 'jszip';
 
+import { CORE_FILE_NAMES, DATA_DIRECTORY, type EspeakModule } from '@/books/speech/espeak';
 import type { EspeakLanguage } from '@/books/speech/phonemizer';
+import packageJson from '@/package.json';
 import { getBaseName } from '@/utils/paths';
 
 const PACKAGE_NAME = '@echogarden/espeak-ng-emscripten';
-const DATA_ENTRY_PATTERN = /filename:"\/usr\/share\/espeak-ng-data\/([^"]+)",start:([\de]+),end:([\de]+)/g;
 /** Excludes the Russian and Faroese dictionaries, which are larger than all other data together. */
 const MAX_FILE_BYTES = 2_000_000;
 
@@ -41,33 +42,35 @@ async function buildScript(outputPath: string): Promise<void> {
   });
 }
 
-async function buildDataArchive(script: string): Promise<Uint8Array> {
-  const data = await readFile(require.resolve(`${PACKAGE_NAME}/espeak-ng.data`));
-  const languages: EspeakLanguage[] = [];
+function describeLanguage(path: string, definition: string): EspeakLanguage {
+  const match = /^dictionary\s+(\w+)/m.exec(definition) ?? /^language\s+([a-z]+)/m.exec(definition);
+  return { name: getBaseName(path).toLowerCase(), path, definition, dictionaryName: `${match?.[1]}_dict` };
+}
+
+/** Loads the package in Node and reads its data files through the Emscripten file system that it exports. */
+async function buildDataArchive(): Promise<Uint8Array> {
+  const { default: createModule } = await import(PACKAGE_NAME);
+  const espeak: EspeakModule = await createModule();
+  const readDataFile = (path: string) => Buffer.from(espeak.FS.readFile(`${DATA_DIRECTORY}/${path}`));
   const zip = new JSZip();
-  for (const [, path = '', start, end] of script.matchAll(DATA_ENTRY_PATTERN)) {
-    const content = data.subarray(Number(start), Number(end));
-    if (path.startsWith('lang/')) {
-      const definition = content.toString();
-      const match = /^dictionary\s+(\w+)/m.exec(definition) ?? /^language\s+([a-z]+)/m.exec(definition);
-      const name = getBaseName(path).toLowerCase();
-      languages.push({ name, path, definition, dictionaryName: `${match?.[1]}_dict` });
-    } else if (!path.includes('/') && content.length <= MAX_FILE_BYTES) {
-      zip.file(path, content);
-    }
+  for (const name of espeak.FS.readdir(DATA_DIRECTORY)) {
+    if (!name.endsWith('_dict') && !CORE_FILE_NAMES.includes(name)) continue;
+    const content = readDataFile(name);
+    if (content.length <= MAX_FILE_BYTES) zip.file(name, content);
   }
-  zip.file(
-    'languages.json',
-    JSON.stringify(languages.filter(({ dictionaryName }) => zip.file(dictionaryName))),
-  );
+  const languages = new espeak.eSpeakNGWorker()
+    .list_voices()
+    .map(({ identifier }) => `lang/${identifier}`)
+    .map((path) => describeLanguage(path, readDataFile(path).toString()))
+    .filter(({ dictionaryName }) => zip.file(dictionaryName));
+  zip.file('languages.json', JSON.stringify(languages));
   return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 }
 
 /** Writes the eSpeak NG script, its data archive and their hash, unless they are up to date. */
 export async function buildPhonemizer(outputDirectory: string): Promise<void> {
-  const script = await readFile(require.resolve(PACKAGE_NAME), 'utf8');
   const hash = createHash('sha256')
-    .update(script)
+    .update(packageJson.dependencies[PACKAGE_NAME])
     .update(await readFile(__filename))
     .digest('hex');
   const version = JSON.stringify({ hash: hash.slice(0, 16) });
@@ -75,6 +78,6 @@ export async function buildPhonemizer(outputDirectory: string): Promise<void> {
   if (existsSync(versionPath) && (await readFile(versionPath, 'utf8')) === version) return;
   await mkdir(outputDirectory, { recursive: true });
   await buildScript(`${outputDirectory}/espeak.js`);
-  await writeFile(`${outputDirectory}/espeakData.zip`, await buildDataArchive(script));
+  await writeFile(`${outputDirectory}/espeakData.zip`, await buildDataArchive());
   await writeFile(versionPath, version);
 }

@@ -1,6 +1,6 @@
 import { CodedError } from '@/utils/codedError';
 
-import { createEspeakModule } from './espeak';
+import { CORE_FILE_NAMES, createEspeakModule, DATA_DIRECTORY } from './espeak';
 
 /** The only interface to eSpeak NG, which is licensed under GPL-3.0. */
 export interface Phonemizer {
@@ -17,9 +17,6 @@ export interface EspeakLanguage {
 
 export const UNSUPPORTED_LANGUAGE_CODE = 'unsupportedLanguage';
 
-const DATA_DIRECTORY = '/usr/share/espeak-ng-data';
-/** Every language uses the English dictionary for foreign words. */
-const CORE_FILE_NAMES = ['phondata', 'phonindex', 'phontab', 'intonations', 'en_dict'];
 const CLAUSE_PATTERN = /(.+?)(?:([,;:.!?])[,;:.!?"'’”»)\]]*(?:\s+|$)|$)/gs;
 /** Phoneme separators and language switches such as `(en)`. */
 const ANNOTATION_PATTERN = /_|\([a-z-]+\)/g;
@@ -47,7 +44,7 @@ export async function createPhonemizer(
   function convertClause(clause: string): string {
     const { ptr: address } = worker.convert_to_phonemes(clause, true);
     const phonemes = decoder.decode(espeak.HEAPU8.subarray(address, espeak.HEAPU8.indexOf(0, address)));
-    espeak._webidl_free(address);
+    espeak._free(address);
     return phonemes
       .replace(ANNOTATION_PATTERN, '')
       .replace(/[\s|]+/g, ' ')
