@@ -7,17 +7,19 @@ import { parseLanguageTag } from '@/utils/languageTags';
 
 const VOICE_LIST_TIMEOUT_MS = 5000;
 
-/** Android never answers when no speech engine is installed. */
+/** Android never answers when its speech engine does not finish initializing. */
 async function fetchVoices(): Promise<Voice[]> {
   const timeoutResult = createDeferred<Voice[]>();
   const timer = setTimeout(() => timeoutResult.resolve([]), VOICE_LIST_TIMEOUT_MS);
   return Promise.race([getAvailableVoicesAsync(), timeoutResult.promise]).finally(() => clearTimeout(timer));
 }
 
-/** Enhanced voices rank first. Apple's novelty and Eloquence voices rank last. */
+/** A lower rank is a better voice. Apple's novelty and Eloquence voices rank last. */
 function getVoiceRank({ quality, identifier }: Voice): number {
-  if (quality === VoiceQuality.Enhanced) return 0;
-  return /^com\.apple\.(speech\.synthesis|eloquence)/.test(identifier) ? 2 : 1;
+  // The library reports Apple's premium quality as `Default`.
+  if (identifier.startsWith('com.apple.voice.premium.')) return 0;
+  if (quality === VoiceQuality.Enhanced) return 1;
+  return /^com\.apple\.(speech\.synthesis|eloquence)/.test(identifier) ? 3 : 2;
 }
 
 /** The iOS scale is not linear above 1. Its maximum of 2 is assumed to be four times the normal speed. */
