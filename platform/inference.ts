@@ -4,11 +4,10 @@ import { createOnnxSession } from '@/services/inference/onnxSession';
 import { getAbsolutePath } from './storagePaths';
 
 export const inference: Inference = {
-  async createSession(model, { threadCount }) {
+  async createSession(modelPath, { threadCount }) {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading the native library would delay startup.
     const runtime: typeof import('onnxruntime-react-native') = require('onnxruntime-react-native');
     // Given a path, the runtime reads the model and its external data without copying them into JavaScript.
-    const source = typeof model === 'string' ? getAbsolutePath(model) : model;
-    return createOnnxSession(runtime, source, { intraOpNumThreads: threadCount });
+    return createOnnxSession(runtime, getAbsolutePath(modelPath), { intraOpNumThreads: threadCount });
   },
 };

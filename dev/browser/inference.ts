@@ -17,7 +17,7 @@ let runtimeUrls: [workerUrl: string, wasmUrl: string] | undefined;
 
 /** Runs each session in its own worker, because WebAssembly memory is freed only when its worker ends. */
 export const inference: Inference = {
-  async createSession(model, options) {
+  async createSession(modelPath, options) {
     runtimeUrls ??= await Promise.all([
       loadRuntimeFile('/generated/inference.js'),
       loadRuntimeFile('/generated/onnxruntime.wasm'),
@@ -28,7 +28,7 @@ export const inference: Inference = {
     const runExclusively = pLimit(1);
     try {
       return {
-        ...(await api.loadModel(wasmUrl, model, options)),
+        ...(await api.loadModel(wasmUrl, modelPath, options)),
         runModel: (inputs) => runExclusively(() => api.runModel(inputs)),
         releaseModel: () => runExclusively(() => worker.terminate()),
       };

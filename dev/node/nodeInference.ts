@@ -5,7 +5,7 @@ import type { Inference } from '@/services/device/inference';
 /** Uses the WebAssembly runtime, because the install script of onnxruntime-node downloads CUDA libraries. */
 export function createNodeInference(files: FileStore): Inference {
   return {
-    createSession: async (model, options) =>
-      createWasmSession(await import('onnxruntime-web'), files, model, options),
+    createSession: async (modelPath, options) =>
+      createWasmSession(await import('onnxruntime-web'), files, modelPath, options),
   };
 }

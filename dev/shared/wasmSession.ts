@@ -9,18 +9,17 @@ import { getParentPath } from '@/utils/paths';
 export async function createWasmSession(
   runtime: Pick<typeof OnnxRuntime, 'env' | 'InferenceSession' | 'Tensor'>,
   files: FileStore,
-  model: string | Uint8Array,
+  modelPath: string,
   { externalDataNames = [] }: SessionOptions,
 ): Promise<InferenceSession> {
   // WebAssembly threads need cross-origin isolation, which the dev page does not have.
   runtime.env.wasm.numThreads = 1;
-  if (typeof model !== 'string') return createOnnxSession(runtime, model, {});
   const readFile = async (path: string) => files.readBytes(path, 0, await files.getSize(path));
   const externalData = await Promise.all(
     externalDataNames.map(async (name) => ({
       path: name,
-      data: await readFile(`${getParentPath(model)}/${name}`),
+      data: await readFile(`${getParentPath(modelPath)}/${name}`),
     })),
   );
-  return createOnnxSession(runtime, await readFile(model), { externalData });
+  return createOnnxSession(runtime, await readFile(modelPath), { externalData });
 }

@@ -6,8 +6,7 @@ interface TypedTensor<Type extends string, Data> {
 
 export type Float32Tensor = TypedTensor<'float32', Float32Array>;
 export type Int64Tensor = TypedTensor<'int64', BigInt64Array>;
-export type BoolTensor = TypedTensor<'bool', Uint8Array>;
-export type Tensor = Float32Tensor | Int64Tensor | BoolTensor;
+export type Tensor = Float32Tensor | Int64Tensor;
 export type NamedTensors = Record<string, Tensor>;
 
 export interface InferenceSession {
@@ -28,6 +27,6 @@ export interface SessionOptions {
 
 /** Runs ONNX models off the JavaScript thread. */
 export interface Inference {
-  /** `model` is a FileStore path, or the bytes of a small graph without external data. */
-  createSession(model: string | Uint8Array, options: SessionOptions): Promise<InferenceSession>;
+  /** `modelPath` is a FileStore path. */
+  createSession(modelPath: string, options: SessionOptions): Promise<InferenceSession>;
 }

@@ -18,7 +18,8 @@ export async function createOnnxSession(
   async function runModel(inputs: NamedTensors): Promise<NamedTensors> {
     const feeds = Object.entries(inputs).map(([name, { type, data, dims }]) => [
       name,
-      new runtime.Tensor(type, data, dims),
+      // The native runtime ignores `byteOffset` and reads from the start of the buffer.
+      new runtime.Tensor(type, data.byteOffset === 0 ? data : data.slice(), dims),
     ]);
     const outputs = await session.run(Object.fromEntries(feeds));
     return Object.fromEntries(

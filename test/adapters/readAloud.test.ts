@@ -55,6 +55,14 @@ test('speech lists offline voices with the enhanced ones first', async () => {
   expect((await speech.listVoices()).map(({ id }) => id)).toEqual(['enhanced-local', 'basic-local']);
 });
 
+test('speech ranks a premium voice above an enhanced one', async () => {
+  speechModule.getVoices.mockResolvedValueOnce([
+    { identifier: 'com.apple.voice.enhanced.en-US.Evan', name: 'Evan', quality: 'Enhanced' },
+    { identifier: 'com.apple.voice.premium.en-US.Zoe', name: 'Zoe', quality: 'Default' },
+  ]);
+  expect((await speech.listVoices()).map(({ name }) => name)).toEqual(['Zoe', 'Evan']);
+});
+
 test('speech passes the language and rate in the form of the platform', () => {
   speech.speakText({ text: 'Bonjour', voice: FRENCH_VOICE, speed: 2.5 });
   const expected = Platform.select({
@@ -85,4 +93,11 @@ test('inference converts tensors in both directions', async () => {
   const session = await inference.createSession('models/model.onnx', { threadCount: 1 });
   const tensor = createInt64Tensor([1, 2], [1, 2]);
   expect(await session.runModel({ input: tensor })).toEqual({ output: tensor });
+});
+
+test('inference passes a tensor that starts inside its buffer', async () => {
+  const session = await inference.createSession('models/model.onnx', { threadCount: 1 });
+  const input = { type: 'float32', data: Float32Array.of(1, 2, 3).subarray(1), dims: [2] };
+  const { output } = await session.runModel({ input });
+  expect([...output.data]).toEqual([2, 3]);
 });

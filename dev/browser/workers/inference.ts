@@ -9,9 +9,9 @@ import { opfsFileStore } from './opfsFileStore';
 let session: InferenceSession;
 
 const inferenceApi = {
-  async loadModel(wasmUrl: string, model: string | Uint8Array, options: SessionOptions) {
+  async loadModel(wasmUrl: string, modelPath: string, options: SessionOptions) {
     runtime.env.wasm.wasmPaths = { wasm: wasmUrl };
-    session = await createWasmSession(runtime, opfsFileStore, model, options);
+    session = await createWasmSession(runtime, opfsFileStore, modelPath, options);
     return { inputNames: session.inputNames, outputNames: session.outputNames };
   },
   runModel: (inputs: NamedTensors) => session.runModel(inputs),

@@ -68,18 +68,20 @@ export const speechModule = Object.assign(new NativeEmitter(), {
   stop: jest.fn(async () => undefined),
 });
 
-export const networkModule = Object.assign(new NativeEmitter(), {
+export const networkModule = Object.assign(new NativeEmitter().setMaxListeners(Infinity), {
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
 });
 
 const describeTensor = (name) => ({ name, isTensor: true, type: 7, shape: [], symbolicDimensions: [] });
 
-/** Every model is the identity function. */
+/** Every model is the identity function. Like the native code, it reads an input from the start of its buffer. */
 export const onnxSession = {
   inputMetadata: [describeTensor('input')],
   outputMetadata: [describeTensor('output')],
   loadModel: jest.fn(async () => undefined),
-  run: async ({ input }) => ({ output: input }),
+  run: async ({ input: { type, data, dims } }) => ({
+    output: { type, data: new data.constructor(data.buffer, 0, data.length), dims },
+  }),
   dispose: jest.fn(),
 };
 

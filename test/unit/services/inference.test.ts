@@ -8,19 +8,19 @@ import { DATA_TYPES, encodeModel } from '../../support/onnxModel';
 
 setUpTemporaryLibrary();
 
-test.each([
-  createFloat32Tensor([1.5, -2]),
-  createInt64Tensor([3, 2 ** 40], [1, 2]),
-  { type: 'bool', data: Uint8Array.of(1, 0), dims: [2] },
-])('passes a $type tensor through a model given as bytes', async (tensor) => {
-  const model = encodeModel({
-    inputs: { input: tensor.type },
-    outputs: { output: tensor.type },
-    nodes: [['Identity', ['input'], 'output']],
-  });
-  const session = await getAdapter('inference').createSession(model, { threadCount: 1 });
-  expect(await session.runModel({ input: tensor })).toEqual({ output: tensor });
-});
+test.each([createFloat32Tensor([1.5, -2]), createInt64Tensor([3, 2 ** 40], [1, 2])])(
+  'passes a $type tensor through a model',
+  async (tensor) => {
+    const model = encodeModel({
+      inputs: { input: tensor.type },
+      outputs: { output: tensor.type },
+      nodes: [['Identity', ['input'], 'output']],
+    });
+    await getAdapter('files').writeFile('models/model.onnx', model);
+    const session = await getAdapter('inference').createSession('models/model.onnx', { threadCount: 1 });
+    expect(await session.runModel({ input: tensor })).toEqual({ output: tensor });
+  },
+);
 
 test('loads external data from the directory of the model', async () => {
   const externalData = [{ key: 'location', value: 'weights.bin' }];
