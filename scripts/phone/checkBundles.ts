@@ -11,6 +11,15 @@ interface ExportMetadata {
   fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
 }
 
+/** A JavaScript bundle has an index map, and a bytecode bundle a flat one. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  return 'sections' in sourceMap
+    ? sourceMap.sections.flatMap(({ map }) => listSources(map))
+    : sourceMap.sources;
+}
+
 /** Exports both phone bundles and asserts that their source maps list no development module. */
 export async function checkBundles(outputDirectory: string): Promise<void> {
   const readJson = async (fileName: string): Promise<unknown> =>
@@ -28,7 +37,7 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
   const { fileMetadata } = (await readJson('metadata.json')) as ExportMetadata;
   for (const platform of PLATFORMS) {
     const { bundle } = fileMetadata[platform];
-    const { sources } = (await readJson(`${bundle}.map`)) as { sources: string[] };
+    const sources = listSources((await readJson(`${bundle}.map`)) as SourceMap);
     // This also proves that source paths have the form that DEVELOPMENT_SOURCE_PATTERN expects.
     assert(sources.includes('/platform/device.ts'), `The ${platform} bundle lacks /platform/device.ts`);
     const unexpectedSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
