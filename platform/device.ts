@@ -3,24 +3,24 @@ import type { Device } from '@/services/device';
 
 import { createAppIcon } from './appIcon';
 import { archives } from './archives';
+import { archiveWriter } from './archiveWriter';
 import { audio } from './audio';
 import { backButton } from './backButton';
 import { brightness } from './brightness';
 import { cipher } from './cipher';
-import { downloader } from './downloader';
-import { archiveWriter } from './archiveWriter';
 import { cloudBackup } from './cloudBackup';
+import { downloader } from './downloader';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
+import { hardware } from './hardware';
 import { imagePicker } from './imagePicker';
 import { incomingFiles } from './incomingFiles';
-import { hardware } from './hardware';
 import { inference } from './inference';
 import { lifecycle } from './lifecycle';
 import { localAddresses } from './localAddresses';
-import { localTransfer } from './localTransfer';
 import { localization } from './localization';
+import { localTransfer } from './localTransfer';
 import { NativePdfView } from './NativePdfView';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -32,9 +32,9 @@ import { sharing } from './sharing';
 import { sockets } from './sockets';
 import { speech } from './speech';
 import { sqlite } from './sqlite';
-import { createVolumeKeys } from './volumeKeys';
 import { TimePicker } from './TimePicker';
 import { viewCapture } from './viewCapture';
+import { createVolumeKeys } from './volumeKeys';
 import { wakeLock } from './wakeLock';
 import { WebView } from './WebView';
 
@@ -44,24 +44,24 @@ export function createPhoneDevice(): Device {
     analytics: null,
     appIcon: createAppIcon(),
     archives,
+    archiveWriter,
     audio,
     backButton,
     brightness,
     cipher,
-    downloader,
-    archiveWriter,
     cloudBackup,
+    downloader,
     filePicker,
     files,
     haptics,
+    hardware,
     imagePicker,
     incomingFiles,
-    hardware,
     inference,
     lifecycle,
     localAddresses,
-    localTransfer,
     localization,
+    localTransfer,
     NativePdfView,
     network,
     notifications,
@@ -73,9 +73,9 @@ export function createPhoneDevice(): Device {
     sockets,
     speech,
     sqlite,
-    volumeKeys: createVolumeKeys(),
     TimePicker,
     viewCapture,
+    volumeKeys: createVolumeKeys(),
     wakeLock,
     WebView,
   };
