@@ -1,8 +1,7 @@
-import { Asset } from 'expo-asset';
-
 import runtimeManifest from '@/assets/generated/runtime.json';
 import runtimeArchive from '@/assets/generated/runtime.zip';
-import { RUNTIME_ROOT, STAGING_ROOT } from '@/books/storageLayout';
+import { RUNTIME_ROOT } from '@/books/storageLayout';
+import { installBundledArchive } from '@/services/bundledArchives';
 import { getAdapter } from '@/services/device';
 import { createPageHtml } from '@/services/pages/pageHtml';
 import { createSingleFlight } from '@/utils/singleFlight';
@@ -14,25 +13,17 @@ const runSingleFlight = createSingleFlight<void>();
 async function installRuntimeAssets(): Promise<void> {
   const files = getAdapter('files');
   if (await files.hasPath(RUNTIME_DIRECTORY)) return;
-  const workingDirectory = `${STAGING_ROOT}/runtime`;
-  const archivePath = `${workingDirectory}/runtime.zip`;
-  const outputDirectory = `${workingDirectory}/output`;
-  try {
-    const asset = await Asset.fromModule(runtimeArchive).downloadAsync();
-    await files.copyFromUri(asset.localUri ?? asset.uri, archivePath);
-    await getAdapter('archives').extractEntries(archivePath, outputDirectory);
+  await installBundledArchive(runtimeArchive, async (extractedDirectory) => {
     for (const pageName of ['converter', 'reader'] as const) {
       // The nonce is generated on the device, so that the author of a book cannot know it.
       await files.writeFile(
-        `${outputDirectory}/${pageName}.html`,
+        `${extractedDirectory}/${pageName}.html`,
         createPageHtml(pageName, getAdapter('random').createUuid()),
       );
     }
     await files.deletePath(RUNTIME_ROOT);
-    await files.movePath(outputDirectory, RUNTIME_DIRECTORY);
-  } finally {
-    await files.deletePath(workingDirectory);
-  }
+    await files.movePath(extractedDirectory, RUNTIME_DIRECTORY);
+  });
 }
 
 /** Returns the storage path of `fileName` in the bundled runtime archive, extracting it if its hash changed. */

@@ -58,6 +58,7 @@ async function decompressFile(path: string, maxByteCount: number): Promise<strin
   const outputChunks: Uint8Array[] = [];
   const stream = new Gunzip((chunk) => outputChunks.push(chunk));
   let outputByteCount = 0;
+  await files.writeFile(outputPath, '');
   for (let offset = 0; offset < inputByteCount; offset += READ_BYTE_COUNT) {
     const input = await files.readBytes(path, offset, READ_BYTE_COUNT);
     try {
@@ -67,7 +68,7 @@ async function decompressFile(path: string, maxByteCount: number): Promise<strin
     }
     for (const chunk of outputChunks.splice(0)) {
       assertSize(outputByteCount + chunk.length, maxByteCount);
-      await files.writeFile(outputPath, chunk, { append: outputByteCount > 0 });
+      await files.writeFile(outputPath, chunk, { append: true });
       outputByteCount += chunk.length;
     }
   }

@@ -2,6 +2,7 @@ import { STAGING_ROOT } from '@/books/storageLayout';
 import type { SqlExecutor } from '@/services/database';
 import { getAdapter } from '@/services/device';
 import type { PickedFile } from '@/services/device/system';
+import { readFileBytes } from '@/services/readFileBytes';
 import { getItemAt } from '@/utils/arrays';
 
 import { getDefinitionsPath, importedDatabase } from './importedDictionaries';
@@ -17,12 +18,6 @@ import {
 import { createLookupKey } from './wordForms';
 
 const BATCH_SIZE = 2000;
-
-async function readFileBytes(path: string): Promise<Uint8Array> {
-  const files = getAdapter('files');
-  const byteCount = await files.getSize(path);
-  return byteCount === 0 ? new Uint8Array() : files.readBytes(path, 0, byteCount);
-}
 
 /** Inserts the headwords and the synonyms, and returns the number of headwords. */
 async function insertWords(

@@ -12,6 +12,7 @@ import {
 import { END_TOKEN, UNKNOWN_TOKEN } from '@/books/translation/tokenizer';
 import { TransformerBuilder } from '@/books/translation/transformerBuilder';
 import { getAdapter } from '@/services/device';
+import { readFileBytes } from '@/services/readFileBytes';
 
 import { getModelPaths, type ModelDescription } from './loadModel';
 
@@ -30,11 +31,6 @@ export async function readNpyHeaders(directory: string): Promise<Map<string, Npy
     );
   }
   return headers;
-}
-
-async function readFileBytes(path: string): Promise<Uint8Array> {
-  const files = getAdapter('files');
-  return files.readBytes(path, 0, await files.getSize(path));
 }
 
 export async function readModelConfig(directory: string): Promise<ModelConfig> {
