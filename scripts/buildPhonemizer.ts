@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { build, type Plugin } from 'esbuild';
 import JSZip from 'jszip';
@@ -9,6 +8,8 @@ import { CORE_FILE_NAMES, DATA_DIRECTORY, type EspeakModule } from '@/books/spee
 import type { EspeakLanguage } from '@/books/speech/phonemizer';
 import packageJson from '@/package.json';
 import { getBaseName } from '@/utils/paths';
+
+import { buildIfOutdated } from './buildIfOutdated';
 
 const PACKAGE_NAME = '@echogarden/espeak-ng-emscripten';
 /** Excludes the Russian and Faroese dictionaries, which are larger than all other data together. */
@@ -73,11 +74,8 @@ export async function buildPhonemizer(outputDirectory: string): Promise<void> {
     .update(packageJson.dependencies[PACKAGE_NAME])
     .update(await readFile(__filename))
     .digest('hex');
-  const version = JSON.stringify({ hash: hash.slice(0, 16) });
-  const versionPath = `${outputDirectory}/espeakData.json`;
-  if (existsSync(versionPath) && (await readFile(versionPath, 'utf8')) === version) return;
-  await mkdir(outputDirectory, { recursive: true });
-  await buildScript(`${outputDirectory}/espeak.js`);
-  await writeFile(`${outputDirectory}/espeakData.zip`, await buildDataArchive());
-  await writeFile(versionPath, version);
+  await buildIfOutdated(`${outputDirectory}/espeakData.json`, { hash: hash.slice(0, 16) }, async () => {
+    await buildScript(`${outputDirectory}/espeak.js`);
+    await writeFile(`${outputDirectory}/espeakData.zip`, await buildDataArchive());
+  });
 }
