@@ -57,11 +57,15 @@ export function registerFeatures(features: readonly FeatureDescriptor[]): void {
   registeredFeatures = features;
 }
 
-/** Returns every feature's contributions to `extensionPoint`, in registration order. */
+function getOrder(contribution: object): number {
+  return 'order' in contribution ? Number(contribution.order) : 0;
+}
+
+/** Returns every feature's contributions to `extensionPoint`, by their `order` or else as registered. */
 export function listContributions<Name extends keyof FeatureDescriptor>(extensionPoint: Name) {
-  return registeredFeatures.flatMap((feature): unknown[] => feature[extensionPoint] ?? []) as NonNullable<
-    FeatureDescriptor[Name]
-  >;
+  return registeredFeatures
+    .flatMap((feature): object[] => feature[extensionPoint] ?? [])
+    .sort((first, second) => getOrder(first) - getOrder(second)) as NonNullable<FeatureDescriptor[Name]>;
 }
 
 let hasRunStartupTasks = false;

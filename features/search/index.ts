@@ -4,8 +4,6 @@ import { MatchBar } from './components/MatchBar';
 import { SearchButton } from './components/SearchButton';
 import { SearchOverlay } from './components/SearchOverlay';
 
-export { searchBook, type SearchMatch } from './services/searchBook';
-
 export const searchFeature: FeatureDescriptor = {
   readerTopBarItems: [{ order: 10, Component: SearchButton }],
   readerOverlays: [SearchOverlay],

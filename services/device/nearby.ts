@@ -57,6 +57,6 @@ export interface QrScanner {
   /** Resolves with whether the app may use the camera. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
-  /** Fills its parent with the camera's picture. */
+  /** Fills its parent with the camera preview. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

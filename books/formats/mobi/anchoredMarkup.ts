@@ -1,4 +1,5 @@
 import { decodeText } from '@/books/formats/txt/decodeText';
+import { clampNumber } from '@/utils/numbers';
 
 const LESS_THAN = 0x3c;
 const GREATER_THAN = 0x3e;
@@ -17,7 +18,7 @@ export class AnchoredMarkup {
 
   /** Returns the ID that the content at `targetOffset` has in the result of `decodeMarkup`. */
   addAnchor(targetOffset: number): string {
-    const start = this.findTagStart(Math.min(Math.max(targetOffset, 0), this.bytes.length));
+    const start = this.findTagStart(clampNumber(targetOffset, 0, this.bytes.length));
     const following = String.fromCharCode(...this.bytes.subarray(start, start + SEARCH_LENGTH));
     const throughTagName = /^(?:\s|<\/[^<>]*>)*<[a-z][\w:-]*(?=[\s/>])/i.exec(following)?.[0];
     const offset = start + (throughTagName?.length ?? 0);

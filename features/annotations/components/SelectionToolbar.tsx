@@ -78,9 +78,9 @@ function ToolbarPanel({ selection, page }: { selection: ReaderSelection; page: L
   }, [height, progress]);
 
   const { passage, bounds } = selection;
-  const actions = listContributions('selectionActions')
-    .filter((action) => action.isAvailable?.(passage) ?? true)
-    .sort((first, second) => first.order - second.order);
+  const actions = listContributions('selectionActions').filter(
+    (action) => action.isAvailable?.(passage) ?? true,
+  );
   const { width, columnCount } = getToolbarGrid(
     actions.length,
     page.width,

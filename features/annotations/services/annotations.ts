@@ -8,6 +8,7 @@ import { getAdapter } from '@/services/device';
 import { i18n } from '@/services/i18n';
 import type { Book } from '@/services/library/books';
 import { showErrorToast, showToast } from '@/services/toasts';
+import { yieldToEventLoop } from '@/utils/eventLoop';
 import { logError } from '@/utils/logging';
 
 import { useAnnotationStore, type AnnotationEntry } from '../store';
@@ -49,7 +50,7 @@ async function resolveAnnotations(
   const entries: AnnotationEntry[] = [];
   for (const annotation of annotations) {
     entries.push(await resolveAnnotation(book, annotation));
-    if (entries.length % RESOLUTION_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (entries.length % RESOLUTION_BATCH_SIZE === 0) await yieldToEventLoop();
   }
   return entries;
 }

@@ -2,6 +2,7 @@ import { UNSPACED_CHARACTER } from '@/books/pdf/lineJoins';
 import { foldPlainText } from '@/books/search/foldSection';
 import { splitTerms } from '@/books/search/terms';
 import { sumBy } from '@/utils/arrays';
+import { yieldToEventLoop } from '@/utils/eventLoop';
 import { clampNumber } from '@/utils/numbers';
 
 import type { Passage } from './types';
@@ -57,8 +58,7 @@ async function createCorpus(passages: Passage[], signal: AbortSignal) {
     const termCounts = addCounts(new Map(), terms);
     addCounts(documentCounts, termCounts.keys());
     documents.push({ passage, termCounts, length: terms.length });
-    if (documents.length % PASSAGES_PER_BATCH === 0)
-      await new Promise<void>((resolve) => setTimeout(resolve));
+    if (documents.length % PASSAGES_PER_BATCH === 0) await yieldToEventLoop();
   }
   function getInverseFrequency(term: string): number {
     const count = documentCounts.get(term) ?? 0;

@@ -4,6 +4,7 @@ import type { Book } from '@/services/library/books';
 import { getSession } from '@/services/reading/session';
 import { goToPosition } from '@/services/reading/surface';
 import { getItemAt } from '@/utils/arrays';
+import { yieldToEventLoop } from '@/utils/eventLoop';
 import { logError } from '@/utils/logging';
 
 import { useSearchStore } from '../store';
@@ -21,7 +22,7 @@ async function collectMatches(book: Book, pattern: RegExp, signal: AbortSignal):
     if (signal.aborted) return;
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
     useSearchStore.setState({ matches });
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStartTime = performance.now();
   }
   if (signal.aborted) return;

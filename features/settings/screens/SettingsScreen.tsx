@@ -7,7 +7,7 @@ import { listContributions } from '@/services/features';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const groups = listContributions('settingsGroups').sort((first, second) => first.order - second.order);
+  const groups = listContributions('settingsGroups');
   return (
     <Screen>
       <HeaderCard title={t('settings.tab')} />

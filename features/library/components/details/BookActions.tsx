@@ -56,7 +56,7 @@ function StatusButtons({ book }: { book: Book }) {
 
 export function BookActions({ book }: { book: Book }) {
   const { t } = useTranslation();
-  const actions = listContributions('bookActions').sort((first, second) => first.order - second.order);
+  const actions = listContributions('bookActions');
 
   function runAction(action: (book: Book) => void): void {
     closeBookDetails();
