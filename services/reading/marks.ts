@@ -6,8 +6,6 @@ import type { Mark, MarkBatch } from '@/webview/reader/protocol';
 
 import { getSession } from './session';
 
-export type { Mark };
-
 /** A mark takes about 200 characters, so a batch stays well within the message length of the bridge. */
 const BATCH_SIZE = 1000;
 
@@ -23,7 +21,7 @@ const pendingGroupNames = new Set<string>();
 const enqueueTask = pLimit(1);
 let sendBatch: BatchSender | null = null;
 
-export function listMarks(groupName: string): readonly Mark[] {
+function listMarks(groupName: string): readonly Mark[] {
   const group = groupsByName.get(groupName);
   return group && group.sessionId === getSession()?.id ? group.marks : [];
 }

@@ -29,7 +29,7 @@ async function startWorker(): Promise<PDFWorker> {
   });
 }
 
-export function getPdfWorker(): Promise<PDFWorker> {
+function getPdfWorker(): Promise<PDFWorker> {
   sharedWorker ??= startWorker();
   return sharedWorker;
 }

@@ -64,7 +64,7 @@ function ContentsRow({ manifest, entry: { label, depth, position }, isCurrent }:
   );
 }
 
-function ChapterList({ manifest, position }: { manifest: BookManifest; position: TextPosition }) {
+function TocList({ manifest, position }: { manifest: BookManifest; position: TextPosition }) {
   const { t } = useTranslation();
   if (manifest.toc.length === 0) {
     return (
@@ -119,7 +119,7 @@ export function ContentsSheet({ initialView, onClose }: { initialView?: Contents
           onSelect={openPosition}
         />
       ) : (
-        <ChapterList manifest={manifest} position={position} />
+        <TocList manifest={manifest} position={position} />
       )}
     </Sheet>
   );

@@ -3,9 +3,7 @@ import { useDeferredValue } from 'react';
 import { listContributions } from '@/services/features';
 
 export function BarItems({ extensionPoint }: { extensionPoint: 'readerTopBarItems' | 'readerToolbarItems' }) {
-  return listContributions(extensionPoint)
-    .sort((first, second) => first.order - second.order)
-    .map(({ Component }, index) => <Component key={index} />);
+  return listContributions(extensionPoint).map(({ Component }, index) => <Component key={index} />);
 }
 
 export function ContributedViews({

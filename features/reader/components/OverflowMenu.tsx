@@ -65,9 +65,9 @@ export function OverflowMenu() {
   const session = useReaderSession((state) => state.session);
   const [isOpen, setIsOpen] = useState(false);
   if (!session) return null;
-  const actions = listContributions('readerMenuActions')
-    .filter((action) => action.isAvailable?.(session) ?? true)
-    .sort((first, second) => first.order - second.order);
+  const actions = listContributions('readerMenuActions').filter(
+    (action) => action.isAvailable?.(session) ?? true,
+  );
   return (
     <>
       <IconButton icon="ellipsis-vertical" label={t('reader.more')} onPress={() => setIsOpen(true)} />
