@@ -1,6 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { getAdapter } from '@/services/device';
 import { clampNumber } from '@/utils/numbers';
@@ -67,12 +69,17 @@ export function Slider({
 export function StepperSlider({ label, range, value, valueLabel, onChange }: SliderProps) {
   const { t } = useTranslation();
 
-  function changeValue(requestedValue: number): void {
+  // The track is slow to render, so it follows the label instead of delaying the effect of a step.
+  const trackValue = useDeferredValue(value);
+  const trackValueLabel = useDeferredValue(valueLabel);
+
+  const changeValue = useLatestCallback((requestedValue: number) => {
     const newValue = clampNumber(Number(requestedValue.toFixed(4)), range.minimum, range.maximum);
     if (newValue === value) return;
     getAdapter('haptics').playEffect('selection');
     onChange(newValue);
-  }
+  });
+  const changeBySteps = useLatestCallback((stepCount: number) => changeValue(value + stepCount * range.step));
 
   return (
     <View>
@@ -87,14 +94,20 @@ export function StepperSlider({ label, range, value, valueLabel, onChange }: Sli
           icon="remove"
           label={t('common.decrease', { label })}
           disabled={value <= range.minimum}
-          onPress={() => changeValue(value - range.step)}
+          onPress={() => changeBySteps(-1)}
         />
-        <Slider label={label} range={range} value={value} valueLabel={valueLabel} onChange={changeValue} />
+        <Slider
+          label={label}
+          range={range}
+          value={trackValue}
+          valueLabel={trackValueLabel}
+          onChange={changeValue}
+        />
         <IconButton
           icon="add"
           label={t('common.increase', { label })}
           disabled={value >= range.maximum}
-          onPress={() => changeValue(value + range.step)}
+          onPress={() => changeBySteps(1)}
         />
       </View>
     </View>
