@@ -1,2 +1,2 @@
-// Metro compiles the NativeWind stylesheet. Under Jest it is an empty module, so class names have no effect.
+// Metro compiles the NativeWind stylesheet. Under Jest it is an empty module; see nativeStyles.ts.
 module.exports = { process: () => ({ code: '' }) };

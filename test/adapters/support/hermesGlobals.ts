@@ -9,6 +9,7 @@ const MISSING_INTL_MEMBERS = [
   'supportedValuesOf',
 ];
 const MISSING_GLOBALS = [
+  'Atomics',
   'BroadcastChannel',
   'CompressionStream',
   'crypto',
@@ -20,4 +21,5 @@ const MISSING_GLOBALS = [
 
 for (const name of MISSING_INTL_MEMBERS) Reflect.deleteProperty(Intl, name);
 for (const name of MISSING_GLOBALS) Reflect.deleteProperty(globalThis, name);
+Reflect.deleteProperty(Array, 'fromAsync');
 Reflect.deleteProperty(Array.prototype, 'toSorted');

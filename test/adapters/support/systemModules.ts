@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
-import { convertPathToUri } from './sandbox';
-
-/** jest-expo gives every asset the same ID, so each resolves to the one whose content the app reads. */
-export const assetModule = {
-  downloadAsync: jest.fn(async () => convertPathToUri(path.resolve('assets/generated/runtime.zip'))),
-};
+export const assetModule = { downloadAsync: jest.fn() };
 
 export const cryptoModule = { randomUUID };
 
