@@ -23,8 +23,6 @@ const IOS_PROPS: NativeWebViewProps = {
   allowsInlineMediaPlayback: true,
   allowsLinkPreview: false,
   automaticallyAdjustContentInsets: false,
-  // The default restores the status bar style of mount time whenever a window, such as the keyboard, appears.
-  autoManageStatusBarEnabled: false,
   bounces: false,
   dataDetectorTypes: ['none'],
   fraudulentWebsiteWarningEnabled: false,
