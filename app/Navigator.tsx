@@ -41,9 +41,11 @@ export function Navigator() {
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
+  // On iOS, the top stack screen decides the status bar style, and StatusBar elements have no effect.
+  const stackOptions = { ...SCREEN_OPTIONS, statusBarStyle: isDark ? 'light' : 'dark' } as const;
   return (
     <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {listContributions('screens').map(({ name, Screen, isPlaceholder }) => (
           <Stack.Screen

@@ -1,11 +1,13 @@
 // This import starts the app, so it precedes the others.
 import { addPreparedBook, callFromReaderPage, mountApp, selectPageText } from './support/wholeApp';
 
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getWarnings } from 'react-native-css-interop/test';
 
 import { themeColors, typography } from '@/constants/tokens';
 import { files } from '@/platform/files';
+import { usePrefsStore } from '@/services/reading/readingPrefs';
+import { saveSetting } from '@/services/settings';
 
 const errorSpy = jest.spyOn(console, 'error');
 const warningSpy = jest.spyOn(console, 'warn');
@@ -31,6 +33,11 @@ async function openReader() {
   fireEvent.press(await screen.findByRole('button', { name: /^Moby-Dick/ }));
   // The reader's route covers the tabs once the first page has painted.
   await waitFor(() => expect(screen.queryAllByText('Discover').length).toBe(0));
+}
+
+/** Returns the style of each stack screen, from the bottom one to the top one. */
+function listStatusBarStyles() {
+  return screen.root.findAllByType('RNSScreen').flatMap(({ props }) => props.statusBarStyle ?? []);
 }
 
 test('the phone entry shows the empty library', async () => {
@@ -68,6 +75,20 @@ test('a selection on the page shows the selection toolbar', async () => {
   await selectPageText();
 
   expect(await screen.findByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+});
+
+test('a dark theme gives the tabs a light status bar', async () => {
+  await act(() => saveSetting('uiTheme', 'dark'));
+
+  expect(listStatusBarStyles()).toEqual(['light']);
+});
+
+test('a dark reading theme gives only the reader a light status bar', async () => {
+  await openReader();
+
+  act(() => usePrefsStore.setState(({ defaults }) => ({ defaults: { ...defaults, theme: 'dark' } })));
+
+  expect(listStatusBarStyles()).toEqual(['dark', 'light']);
 });
 
 test('a remount in a live process keeps the staged files', async () => {
