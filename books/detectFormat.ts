@@ -7,7 +7,7 @@ export const CONVERTED_FORMATS = ['mobi', 'azw3', 'fb2', 'docx', 'odt', 'rtf', '
 export type ConvertedFormat = (typeof CONVERTED_FORMATS)[number];
 export type SourceFormat = 'epub' | 'pdf' | ConvertedFormat;
 
-export interface FormatProbe {
+interface FormatProbe {
   fileName: string;
   readBytes(offset: number, length: number): Promise<Uint8Array>;
   listEntries(): Promise<ArchiveEntry[]>;
@@ -48,7 +48,7 @@ const UNSUPPORTED_ENTRY_PATHS = {
 };
 
 /** Excludes the metadata files that macOS adds to a ZIP. */
-export function isContentEntry({ path }: ArchiveEntry): boolean {
+function isContentEntry({ path }: ArchiveEntry): boolean {
   return !/(^|\/)(\.[^/]|__MACOSX\/)/.test(path);
 }
 

@@ -16,7 +16,7 @@ export const MAX_ENTRY_COUNT = 30_000;
 export const MAX_NESTING_DEPTH = 200;
 
 /** The `detail` of the error is `limit`, which the user-facing message states. */
-export function createLimitError(code: BookErrorCode, limit: number): BookError {
+function createLimitError(code: BookErrorCode, limit: number): BookError {
   return new BookError(code, `${code}: the limit is ${limit}`, String(limit));
 }
 

@@ -12,7 +12,7 @@ export interface TocEntry {
 }
 
 /** A page number as printed in the book. */
-export interface PageLabel {
+interface PageLabel {
   readonly label: string;
   readonly position: TextPosition;
 }

@@ -12,7 +12,7 @@ export function hasPrintedLabels({ format, pageLabels }: BookManifest): boolean 
 }
 
 /** Returns the label of the printed page that contains `position`, or null when it has none. */
-export function findPrintedLabel({ pageLabels }: BookManifest, position: TextPosition): string | null {
+function findPrintedLabel({ pageLabels }: BookManifest, position: TextPosition): string | null {
   const isAtOrBefore = (page: { position: TextPosition }) => comparePositions(page.position, position) <= 0;
   const page = pageLabels[findFloorIndex(pageLabels, isAtOrBefore)];
   return page && page.label !== '' && isAtOrBefore(page) ? page.label : null;

@@ -4,7 +4,7 @@ import { i18n } from '@/services/i18n';
 import { isStorageFullError } from '@/utils/codedError';
 import { logError } from '@/utils/logging';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
 }

@@ -15,7 +15,7 @@ export interface ContainerFile {
 
 const CONTAINER_PATH = 'META-INF/container.xml';
 
-export function hasUrlScheme(href: string): boolean {
+function hasUrlScheme(href: string): boolean {
   return /^([a-z][a-z0-9+.-]*:|\/\/)/i.test(href.trim());
 }
 

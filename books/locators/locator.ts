@@ -22,7 +22,7 @@ export const locatorSchema = z.object({
 });
 
 export type PageRect = z.infer<typeof pageRectSchema>;
-export type TextQuote = z.infer<typeof textQuoteSchema>;
+type TextQuote = z.infer<typeof textQuoteSchema>;
 export type Locator = z.infer<typeof locatorSchema>;
 
 const CONTEXT_LENGTH = 32;

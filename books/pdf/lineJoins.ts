@@ -3,7 +3,7 @@ import { getItemAt } from '@/utils/arrays';
 import type { TextLine } from './textLines';
 
 /** How two lines of a paragraph are joined. `dehyphenate` removes the hyphen that ends the first. */
-export type LineJoin = 'space' | 'concatenate' | 'dehyphenate';
+type LineJoin = 'space' | 'concatenate' | 'dehyphenate';
 
 /** A character of a script that has no spaces between words, or full-width punctuation. */
 export const UNSPACED_CHARACTER = /[\p{sc=Han}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\u3001-\u30FF\uFF01-\uFF9F]/u;

@@ -10,7 +10,7 @@ import {
 import { getHeadingLevel } from './contentModel';
 import type { DocumentTocEntry } from './document';
 
-export interface NavigationLink {
+interface NavigationLink {
   readonly label: string;
   readonly depth: number;
   readonly href: string;

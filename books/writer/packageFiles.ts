@@ -16,7 +16,7 @@ export interface PackageItem {
   readonly properties?: string;
 }
 
-export interface PackageLayout {
+interface PackageLayout {
   readonly spineFileNames: readonly string[];
   readonly isFixedLayout: boolean;
   readonly direction: 'ltr' | 'rtl' | 'default';

@@ -4,13 +4,13 @@ import { concatBytes } from '@/utils/bytes';
 import type { PackageMetadata } from './packageFiles';
 import { streamEpub } from './streamEpub';
 
-export interface EpubChapter {
+interface EpubChapter {
   readonly title: string;
   /** HTML for the inside of `<body>`. */
   readonly bodyMarkup: string;
 }
 
-export interface EpubContent extends PackageMetadata {
+interface EpubContent extends PackageMetadata {
   readonly css: string;
   readonly chapters: readonly EpubChapter[];
   /** Keyed by the `src` that the chapters use. */

@@ -3,7 +3,7 @@ import { ZipWriter } from '@zip.js/zip.js';
 import type { ArchiveWriter } from '@/services/device/backup';
 import { listFiles } from '@/services/listFiles';
 
-export interface FileStreams {
+interface FileStreams {
   openReadable(path: string): Promise<ReadableStream<Uint8Array>>;
   /** Creates missing parent directories. */
   openWritable(path: string): Promise<WritableStream<Uint8Array>>;

@@ -21,7 +21,7 @@ export interface Exchange {
   state: ExchangeState;
 }
 
-export interface Conversation {
+interface Conversation {
   exchanges: Exchange[];
   draft: string;
   selection: Selection | null;
@@ -36,7 +36,7 @@ const EMPTY_CONVERSATION: Conversation = {
 };
 
 /** By book ID. Conversations are kept in memory only. */
-export const useConversations = create<Record<string, Conversation | undefined>>(() => ({}));
+const useConversations = create<Record<string, Conversation | undefined>>(() => ({}));
 
 export function useConversation(bookId: string): Conversation {
   return useConversations((conversations) => conversations[bookId] ?? EMPTY_CONVERSATION);

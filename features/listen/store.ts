@@ -9,7 +9,7 @@ import { useReadAloud } from '@/services/reading/readAloud';
 
 import type { Voice } from './services/voices';
 
-export type SleepTimer = { type: 'minutes'; minutes: number; endTime: number } | { type: 'chapterEnd' };
+type SleepTimer = { type: 'minutes'; minutes: number; endTime: number } | { type: 'chapterEnd' };
 
 /** The book in the player and its current sentence. */
 export interface Playback {
@@ -19,7 +19,7 @@ export interface Playback {
   readonly utterance: Utterance;
 }
 
-export interface PlayerState {
+interface PlayerState {
   playback: Playback | null;
   /** The estimated position of the voice inside the current sentence. */
   spokenPosition: TextPosition | null;

@@ -4,7 +4,7 @@ import type { Book } from '@/services/library/books';
 
 import { loadManifest, loadSectionText, loadTextChunk } from './preparedFiles';
 
-export interface IndexedSectionText extends SectionText {
+interface IndexedSectionText extends SectionText {
   readonly sectionIndex: number;
 }
 

@@ -10,7 +10,7 @@ export const COLLECTION_KINDS = ['collection', 'category'] as const;
 export const MAX_COLLECTION_NAME_LENGTH = 50;
 
 export type CollectionKind = (typeof COLLECTION_KINDS)[number];
-export type CollectionNameError = 'empty' | 'tooLong' | 'duplicate';
+type CollectionNameError = 'empty' | 'tooLong' | 'duplicate';
 
 export interface Collection {
   readonly id: string;

@@ -1,12 +1,12 @@
 import { HEADING_KINDS, matchHeading, type HeadingMatch } from './matchHeading';
 
-export interface CandidateLine {
+interface CandidateLine {
   readonly text: string;
   /** True when the line is a paragraph of its own, with no line directly above it. */
   readonly isIsolated: boolean;
 }
 
-export interface Heading {
+interface Heading {
   readonly level: number;
   readonly hasTitle: boolean;
 }

@@ -6,7 +6,7 @@ import { AnchoredMarkup } from './anchoredMarkup';
 import { getTagValue, readIndex, type IndexEntry } from './indexRecords';
 import type { MobiHeader } from './mobiHeader';
 
-export interface Kf8Fragment {
+interface Kf8Fragment {
   readonly part: AnchoredMarkup;
   /** The byte offset of the fragment in its assembled part. */
   readonly offset: number;

@@ -6,7 +6,7 @@ import {
 } from '@/books/formats/paragraphs';
 import { isElement, listElements, type MarkupElement, type MarkupNode } from '@/books/xml/markupTree';
 
-export interface OdtStyle {
+interface OdtStyle {
   readonly role: ParagraphRole | undefined;
   /** 0 unless paragraphs of this style are headings. */
   readonly outlineLevel: number;

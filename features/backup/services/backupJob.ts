@@ -25,7 +25,7 @@ import { BackupError } from './format';
 import { openBackup, type OpenedBackup } from './openBackup';
 import type { BackupStep, OperationOptions } from './operation';
 
-export type BackupDestination = 'file' | 'cloud';
+type BackupDestination = 'file' | 'cloud';
 export type BackupOperation = 'export' | 'restore';
 
 export type BackupJob = { operation: BackupOperation } & (

@@ -7,7 +7,7 @@ import { filterWordnetKeys, findWordnetEntries } from './wordnet';
 
 const MIN_AFFIX_FREE_LENGTH = 4;
 
-export interface LookupResult {
+interface LookupResult {
   entries: DictionaryEntry[];
   /** Empty unless `entries` is. */
   suggestions: string[];

@@ -15,7 +15,7 @@ const LATEST_MENTION_COUNT = 3;
 /** A capital, or a letter of a script without case. */
 const NAME_LETTER = /[\p{Lu}\p{Lo}]/u;
 
-export interface Mentions {
+interface Mentions {
   totalCount: number;
   first: LocatedExcerpt[];
   /** The most recent comes first. It repeats nothing in `first`. */

@@ -5,7 +5,7 @@ import { SUBJECTS, type CatalogueItem, type Subject } from './catalogue';
 const FEATURED_ITEM_COUNT = 3;
 const SECTION_LENGTH = { minimum: 3, maximum: 12 };
 
-export interface CatalogueFilter {
+interface CatalogueFilter {
   query: string;
   /** Null matches every language. */
   language: string | null;

@@ -33,7 +33,7 @@ export function StatsCard({ title, subtitle, accessory, children }: StatsCardPro
   );
 }
 
-export interface Metric {
+interface Metric {
   label: string;
   value: string;
   /** The color of the series in the chart that this metric is the legend of. */

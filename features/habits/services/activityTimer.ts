@@ -2,7 +2,7 @@ import type { SessionLog } from './sessionLog';
 
 /** In order of precedence: time during which both are active counts once, as listening. */
 const ACTIVITY_KINDS = ['listening', 'reading'] as const;
-export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 /** How long an activity counts after its latest event: a spoken sentence, or an interaction with the page. */
 const IDLE_TIMEOUTS_MS: Record<ActivityKind, number> = { listening: 3 * 60_000, reading: 5 * 60_000 };

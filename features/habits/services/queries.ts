@@ -3,7 +3,7 @@ import { getDatabase } from '@/services/database';
 import type { EpochDay, TimeInterval } from './localDays';
 import type { ReadingTotals, RecordedDay } from './totals';
 
-export interface ReadingSession extends ReadingTotals, TimeInterval {
+interface ReadingSession extends ReadingTotals, TimeInterval {
   id: string;
   bookId: string;
 }

@@ -8,7 +8,7 @@ import { logError } from '@/utils/logging';
 /** Lengths of the longer side, in pixels. */
 const MAX_IMAGE_LENGTHS = { cover: 1200, thumbnail: 510 };
 
-export type BookNames = Pick<Book, 'title' | 'author'>;
+type BookNames = Pick<Book, 'title' | 'author'>;
 
 /** Returns the values to store, or null when the title is blank. */
 export function normalizeBookNames(input: BookNames): BookNames | null {

@@ -40,7 +40,7 @@ async function openIndexDatabase(): Promise<Database> {
 
 export const indexDatabase = createLazyDatabase(openIndexDatabase);
 
-export interface Candidate {
+interface Candidate {
   bookId: string;
   sectionIndexes: number[];
 }

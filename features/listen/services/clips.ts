@@ -21,7 +21,7 @@ export interface Clip {
   deviceVoice?: DeviceVoice;
 }
 
-export interface ClipRequest {
+interface ClipRequest {
   text: string;
   speed: number;
   pauseSeconds: number;
@@ -29,7 +29,7 @@ export interface ClipRequest {
   signal: AbortSignal;
 }
 
-export type ClipRenderer = (request: ClipRequest) => Promise<Clip>;
+type ClipRenderer = (request: ClipRequest) => Promise<Clip>;
 
 const SILENCE_PATH = `${CLIPS_ROOT}/silence.wav`;
 const SILENCE_SAMPLE_RATE = 8000;

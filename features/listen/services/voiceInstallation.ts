@@ -19,7 +19,7 @@ export const MAX_VOICE_BYTES = 200_000_000;
 
 export type VoiceImportFailure =
   'wrongFiles' | 'tooLarge' | 'storageFull' | 'unsupportedLanguage' | 'invalidVoice';
-export type VoiceImportResult = { language: string } | { failure: VoiceImportFailure };
+type VoiceImportResult = { language: string } | { failure: VoiceImportFailure };
 
 /** Installs the voice that `writeFiles` stages, after a trial synthesis. Returns its language. */
 async function installVoice(

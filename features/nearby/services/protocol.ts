@@ -10,7 +10,7 @@ export const CHUNK_BYTES = 1024 * 1024;
 export const CHUNK_TIMEOUT_MS = 30_000;
 export const OFFER_RESOURCE = 'offer';
 /** In transfer order. */
-export const FILE_KINDS = ['thumbnail', 'cover', 'book'] as const;
+const FILE_KINDS = ['thumbnail', 'cover', 'book'] as const;
 const MAX_IMAGE_BYTES = 20 * MEGABYTE;
 
 export type FileKind = (typeof FILE_KINDS)[number];
@@ -52,7 +52,7 @@ export function listChunks({ fileSizes }: Offer): Chunk[] {
   );
 }
 
-export type NearbyFailure =
+type NearbyFailure =
   'protected' | 'noNetwork' | 'unreachable' | 'expired' | 'interrupted' | 'corrupt' | 'lowStorage';
 
 export class NearbyError extends CodedError<NearbyFailure> {}

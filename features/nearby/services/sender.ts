@@ -12,7 +12,7 @@ import {
 } from './protocol';
 import { selectLocalAddresses, type ShareCode } from './shareCode';
 
-export const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = 10 * 60_000;
 
 export type SharedBook = Pick<
   Book,
@@ -21,7 +21,7 @@ export type SharedBook = Pick<
 
 export type SendState = { status: 'waiting' } | { status: 'sending'; fraction: number } | { status: 'sent' };
 
-export interface SendSession {
+interface SendSession {
   code: ShareCode;
   stopSending(): void;
 }

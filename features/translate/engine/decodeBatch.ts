@@ -22,7 +22,7 @@ export interface TaskOptions {
   workload?: Workload;
 }
 
-export interface Hypothesis {
+interface Hypothesis {
   /** Without the end token. */
   tokenIds: number[];
   sourceLength: number;

@@ -14,7 +14,7 @@ import type { Translation } from './translations';
 const FIRST_WINDOW_SIZE = 12;
 const MAX_WINDOW_SIZE = 192;
 
-export interface BookTranslationRequest {
+interface BookTranslationRequest {
   book: Book;
   translation: Translation;
   route: Route;
@@ -24,7 +24,7 @@ export interface BookTranslationRequest {
 }
 
 /** The effect of saving one batch to one section file. */
-export interface SectionUpdate {
+interface SectionUpdate {
   /** The start of the first saved sentence. */
   position: TextPosition;
   addedProgress: number;

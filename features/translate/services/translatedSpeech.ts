@@ -9,7 +9,7 @@ import { loadSectionFile, type SectionFile } from './sectionFiles';
 import { translateText } from './translateRoute';
 import { useTranslationStore, type Translation } from './translations';
 
-export function createSpeechOverride(book: Book, translation: Translation): SpeechOverride {
+function createSpeechOverride(book: Book, translation: Translation): SpeechOverride {
   const { sourceLanguage, targetLanguage } = translation;
   let cachedSection: { sectionIndex: number; file: SectionFile } | undefined;
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { encodePath } from '@/utils/paths';
 
 /** The simulated app container. The space in its name exposes missing or doubled percent-encoding. */
-export const sandboxDirectory = fs.mkdtempSync(path.join(tmpdir(), 'leafkeep sandbox-'));
+const sandboxDirectory = fs.mkdtempSync(path.join(tmpdir(), 'leafkeep sandbox-'));
 export const documentDirectory = path.join(sandboxDirectory, 'documents');
 export const cacheDirectory = path.join(sandboxDirectory, 'caches');
 const providerDirectory = path.join(sandboxDirectory, 'provider');
