@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** At a larger scale a chip would not fit a sticky row. */
+const MAX_FONT_SCALE = 2;
+
 interface ChipProps {
   label: string;
   onPress(): void;
@@ -38,11 +41,11 @@ export function Chip({ label, onPress, icon, count, isSelected, accessibilityLab
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-primary' : 'bg-surface-variant'}`}
       >
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="label" color={color} className="shrink">
+        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" color={color}>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatNumber(count)}
           </Text>
         )}

@@ -32,12 +32,12 @@ function selectGradient(title: string): Gradient {
   return getItemAt(gradients, sumBy([...title], (character) => character.charCodeAt(0)) % gradients.length);
 }
 
-function GeneratedCover({ title, author, width, emblem, gradient = selectGradient(title) }: CoverProps) {
+function GeneratedCover({ title, author, width, emblem, gradient }: CoverProps) {
   const showsTitle = width >= MIN_TITLE_WIDTH;
   const fontSize = showsTitle ? Math.max(width * 0.115, 11) : width * 0.45;
   return (
     <View className="flex-1 p-1.5">
-      <GradientFill colors={gradient} />
+      <GradientFill colors={gradient ?? selectGradient(title)} />
       <View className="flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
         {emblem && showsTitle && <Icon name={emblem} size={Math.round(width * 0.2)} color="white" />}
         <NativeText

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 /** The header does not scroll, so at a larger scale it would crowd out the content. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
-interface HeaderCardProps {
+export interface HeaderProps {
   title: string;
   subtitle?: string;
   /** Shows the back arrow. Set it only on a pushed screen. */
@@ -22,50 +22,48 @@ interface HeaderCardProps {
   logo?: ReactNode;
   /** At most two HeaderAction elements. */
   actions?: ReactNode;
-  /** A second row, such as a search field. */
-  children?: ReactNode;
 }
 
-export function HeaderCard({ title, subtitle, onBack, logo, actions, children }: HeaderCardProps) {
+export function HeaderRow({ title, subtitle, onBack, logo, actions }: HeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className="mx-2.5 mt-2 gap-2 overflow-hidden rounded-group px-5 py-3">
-      <GradientFill colors={headerGradients[useTheme().name]} />
-      <View className="min-h-11 flex-row items-center gap-2">
-        {onBack && (
-          <Touchable
-            aria-label={t('common.back')}
-            onPress={onBack}
-            className="-ml-3 h-11 w-11 items-center justify-center"
-          >
-            <Icon name="arrow-back" color="white" />
-          </Touchable>
-        )}
-        {logo}
-        <View className="flex-1">
-          <Text
-            role="heading"
-            variant={onBack ? 'screen-title' : 'heading'}
-            color="white"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {title}
+    <View className="min-h-11 flex-row items-center gap-2">
+      {onBack && (
+        <Touchable
+          aria-label={t('common.back')}
+          onPress={onBack}
+          className="-ml-3 h-11 w-11 items-center justify-center"
+        >
+          <Icon name="arrow-back" color="white" />
+        </Touchable>
+      )}
+      {logo}
+      <View className="flex-1">
+        <Text
+          role="heading"
+          variant={onBack ? 'screen-title' : 'heading'}
+          color="white"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="white" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
           </Text>
-          {subtitle ? (
-            <Text
-              variant="label"
-              color="white"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {actions}
+        ) : null}
       </View>
-      {children}
+      {actions}
+    </View>
+  );
+}
+
+export function HeaderCard(props: HeaderProps) {
+  return (
+    <View className="mx-2.5 mt-2 overflow-hidden rounded-group px-5 py-3">
+      <GradientFill colors={headerGradients[useTheme().name]} />
+      <HeaderRow {...props} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function SearchField({ label, isOnHeader, ...inputProps }: SearchFieldPro
         disableFullscreenUI
         enterKeyHint="search"
         {...inputProps}
-        className={`min-h-11 rounded-row py-2 pl-10 text-[16px] text-foreground ${hasValue ? 'pr-11' : 'pr-3'} ${isOnHeader ? 'bg-surface' : 'border border-outline bg-surface-variant'}`}
+        className={`min-h-11 rounded-row py-1 pl-10 text-[16px] text-foreground ${hasValue ? 'pr-11' : 'pr-3'} ${isOnHeader ? 'bg-surface' : 'border border-outline bg-surface-variant'}`}
       />
       <View className="absolute left-3" style={layerStyles.nonInteractive}>
         <Icon name="search-outline" size={20} color="tertiary" />

@@ -53,3 +53,16 @@ test('the bundled guide opens from Discover', async ({ app }) => {
   await app.getButton('Read the guide').click();
   await expect.poll(() => app.getVisibleText()).toContain('Welcome');
 });
+
+test('scrolling collapses the search field and keeps the filter chips on screen', async ({
+  app,
+  page,
+  appUrl,
+}) => {
+  await app.getButton('Import').waitFor();
+  await page.goto(`${appUrl}/?generate=15`);
+  await app.getBookItems().first().hover();
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  await expect(page.getByRole('checkbox', { name: 'All 15' })).toBeInViewport();
+});

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { StickyRow } from '@/components/collapsingHeader/StickyRow';
 import { EmptyState } from '@/components/EmptyState';
 
 import type { CatalogueItem, Subject } from '../services/catalogue';
@@ -35,29 +37,35 @@ export function CatalogueBrowser({ items, query, onSelectItem }: CatalogueBrowse
   }
 
   return (
-    <>
-      <FilterBar
-        items={items}
-        language={language}
-        subject={subject}
-        onLanguageChange={setLanguage}
-        onSubjectChange={setSubject}
-      />
-      {isOverview && (
+    <View className="flex-1">
+      <StickyRow>
+        <FilterBar
+          items={items}
+          language={language}
+          subject={subject}
+          onLanguageChange={setLanguage}
+          onSubjectChange={setSubject}
+        />
+      </StickyRow>
+      {isOverview ? (
         <Overview key={language} items={matches} onSelectItem={onSelectItem} onSelectSubject={setSubject} />
+      ) : (
+        <ItemGrid
+          items={matches}
+          onSelectItem={onSelectItem}
+          emptyState={
+            <EmptyState
+              illustration="search-outline"
+              title={t('discover.noMatchesTitle')}
+              message={t('discover.noMatchesMessage')}
+            >
+              {(language !== null || subject !== null) && (
+                <Button label={t('discover.clearFilters')} onPress={clearFilters} />
+              )}
+            </EmptyState>
+          }
+        />
       )}
-      {!isOverview && matches.length > 0 && <ItemGrid items={matches} onSelectItem={onSelectItem} />}
-      {matches.length === 0 && (
-        <EmptyState
-          illustration="search-outline"
-          title={t('discover.noMatchesTitle')}
-          message={t('discover.noMatchesMessage')}
-        >
-          {(language !== null || subject !== null) && (
-            <Button label={t('discover.clearFilters')} onPress={clearFilters} />
-          )}
-        </EmptyState>
-      )}
-    </>
+    </View>
   );
 }

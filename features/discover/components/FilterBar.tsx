@@ -43,7 +43,7 @@ export function FilterBar({ items, language, subject, onLanguageChange, onSubjec
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center gap-2 px-4 py-1.5"
+        contentContainerClassName="items-center gap-2 px-4"
       >
         <Chip
           icon="language-outline"

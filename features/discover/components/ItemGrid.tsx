@@ -1,39 +1,35 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { ScreenList } from '@/components/collapsingHeader/ScreenList';
+import { STICKY_ROW_HEIGHT } from '@/components/collapsingHeader/StickyRow';
 import { useCoverGrid } from '@/hooks/useCoverGrid';
 
 import type { CatalogueItem } from '../services/catalogue';
 import { ItemCard } from './ItemCard';
 
-export const COVER_LIST_PROPS = {
-  // A mounted cell requests its cover, so cells are mounted only just before they become visible.
-  drawDistance: 100,
-  keyboardDismissMode: 'on-drag',
-  keyboardShouldPersistTaps: 'handled',
-  maintainVisibleContentPosition: { disabled: true },
-} as const;
+/** A mounted cell requests its cover, so cells are mounted only just before they become visible. */
+export const DRAW_DISTANCE = 100;
 
 interface ItemGridProps {
   items: readonly CatalogueItem[];
   onSelectItem(item: CatalogueItem): void;
+  emptyState: ReactElement;
 }
 
-export function ItemGrid({ items, onSelectItem }: ItemGridProps) {
+export function ItemGrid({ items, onSelectItem, emptyState }: ItemGridProps) {
   const { columnCount, coverWidth, listPadding } = useCoverGrid();
-  const listRef = useRef<FlashListRef<CatalogueItem>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [items]);
   return (
-    <FlashList
-      {...COVER_LIST_PROPS}
-      ref={listRef}
+    <ScreenList
+      resetKey={items}
+      drawDistance={DRAW_DISTANCE}
       data={items}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ItemCard item={item} width={coverWidth} onPress={onSelectItem} />}
       contentContainerStyle={{ paddingHorizontal: listPadding }}
+      ListHeaderComponent={<View style={{ height: STICKY_ROW_HEIGHT }} />}
+      ListEmptyComponent={emptyState}
     />
   );
 }

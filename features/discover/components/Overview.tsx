@@ -1,10 +1,10 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ScreenList } from '@/components/collapsingHeader/ScreenList';
+import { STICKY_ROW_HEIGHT } from '@/components/collapsingHeader/StickyRow';
 import { Text } from '@/components/Text';
 import { useCoverGrid } from '@/hooks/useCoverGrid';
 
@@ -13,7 +13,7 @@ import { createOverview, type SubjectSection } from '../services/filterItems';
 import { FeaturedTile } from './FeaturedTile';
 import { GuideTile } from './GuideTile';
 import { ItemCard } from './ItemCard';
-import { COVER_LIST_PROPS } from './ItemGrid';
+import { DRAW_DISTANCE } from './ItemGrid';
 
 /** Narrower than in the grid, so that a partly visible cover shows that the row scrolls. */
 const ROW_COVER_SCALE = 0.92;
@@ -45,8 +45,10 @@ function SubjectRow({ subject, items, onSelectItem, onSelectSubject }: SubjectSe
       <FlashList
         // A recycled row would keep the scroll offset of another subject.
         key={subject}
-        {...COVER_LIST_PROPS}
         horizontal
+        drawDistance={DRAW_DISTANCE}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
         data={items}
         keyExtractor={({ id }) => id}
@@ -60,17 +62,14 @@ function SubjectRow({ subject, items, onSelectItem, onSelectSubject }: SubjectSe
 export function Overview({ items, ...actions }: { items: readonly CatalogueItem[] } & OverviewActions) {
   const { t } = useTranslation();
   const { featuredItems, sections } = createOverview(items);
-  const listRef = useRef<FlashListRef<SubjectSection>>(null);
-  useScrollToTop(listRef);
   return (
-    <FlashList
-      {...COVER_LIST_PROPS}
-      ref={listRef}
+    <ScreenList
+      drawDistance={DRAW_DISTANCE}
       data={sections}
       keyExtractor={({ subject }) => subject}
       renderItem={({ item }) => <SubjectRow {...item} {...actions} />}
       ListHeaderComponent={
-        <View className="gap-2.5 px-4 pb-2 pt-1">
+        <View className="gap-2.5 px-4 pb-2" style={{ paddingTop: STICKY_ROW_HEIGHT }}>
           <GuideTile />
           <FeaturedTile items={featuredItems} onPress={() => actions.onSelectSubject('classics')} />
         </View>

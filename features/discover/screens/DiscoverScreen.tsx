@@ -1,14 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CollapsingHeaderProvider } from '@/components/collapsingHeader/CollapsingHeaderProvider';
+import { SearchHeader } from '@/components/collapsingHeader/SearchHeader';
 import { EmptyState } from '@/components/EmptyState';
-import { HeaderCard } from '@/components/HeaderCard';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 import { CatalogueBrowser } from '../components/CatalogueBrowser';
 import { ItemSheet } from '../components/ItemSheet';
@@ -23,14 +22,10 @@ async function loadCatalogue(): Promise<readonly CatalogueItem[]> {
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
-  const isCompactHeight = useIsCompactHeight();
   const { value: items, hasFailed, reload } = useAsyncValue(loadCatalogue);
   const [searchInput, setSearchInput] = useState('');
   const query = useDeferredValue(searchInput.trim());
   const [selectedItem, setSelectedItem] = useState<CatalogueItem | null>(null);
-  const searchField = (
-    <SearchField isOnHeader label={t('discover.search')} value={searchInput} onChangeText={setSearchInput} />
-  );
 
   function selectItem(item: CatalogueItem): void {
     Keyboard.dismiss();
@@ -39,14 +34,16 @@ export function DiscoverScreen() {
 
   return (
     <Screen>
-      <HeaderCard
-        title={t('discover.tab')}
-        subtitle={t('discover.subtitle')}
-        actions={isCompactHeight && <View className="flex-1">{searchField}</View>}
-      >
-        {!isCompactHeight && <View className="pb-1">{searchField}</View>}
-      </HeaderCard>
-      {items && <CatalogueBrowser items={items} query={query} onSelectItem={selectItem} />}
+      <CollapsingHeaderProvider>
+        <SearchHeader
+          title={t('discover.tab')}
+          subtitle={t('discover.subtitle')}
+          searchLabel={t('discover.search')}
+          searchInput={searchInput}
+          onSearchInputChange={setSearchInput}
+        />
+        {items && <CatalogueBrowser items={items} query={query} onSelectItem={selectItem} />}
+      </CollapsingHeaderProvider>
       {hasFailed && (
         <EmptyState
           illustration="alert-circle-outline"

@@ -18,7 +18,7 @@ export function ImportStatusBanner() {
   return (
     <Touchable
       onPress={openImportSheet}
-      className="mx-2.5 mt-2 min-h-11 flex-row items-center gap-3 rounded-row bg-primary-container px-4 py-2"
+      className="mx-2.5 my-2 min-h-11 flex-row items-center gap-3 rounded-row bg-primary-container px-4 py-2"
     >
       <View className="flex-1 gap-1.5">
         <Text variant="label" color={isRunning ? 'primary' : 'warning'}>

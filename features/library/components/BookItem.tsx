@@ -12,6 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { shadows } from '@/constants/tokens';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getAdapter } from '@/services/device';
+import { getFormatters } from '@/services/i18n/formatters';
 import type { Book } from '@/services/library/books';
 import { openBook } from '@/services/reading/openBook';
 
@@ -22,19 +23,26 @@ function useIsSelected(bookId: string): boolean | undefined {
   return useBookSelection(({ selectedIds }) => selectedIds?.has(bookId));
 }
 
+/** Called once per cell, because each `useTranslation` call adds a subscription that every render checks. */
+function useBookLabels({ title, author, progress }: Book) {
+  const { t, i18n } = useTranslation();
+  const labels = {
+    author: author || t('common.unknownAuthor'),
+    progress: getFormatters(i18n.language).formatPercent(progress),
+  };
+  return {
+    ...labels,
+    button: t('library.bookLabel', { title, ...labels }),
+    detailsButton: t('library.details.open', { title }),
+  };
+}
+
 function BookButton({
   book,
   isSelected,
   ...pressableProps
 }: PressableProps & { book: Book; isSelected?: boolean }) {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
   const isSelecting = isSelected !== undefined;
-  const label = t('library.bookLabel', {
-    title: book.title,
-    author: book.author || t('common.unknownAuthor'),
-    progress: formatPercent(book.progress),
-  });
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -53,25 +61,18 @@ function BookButton({
       testID="book-item"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={label}
       onPress={handlePress}
       onLongPress={isSelecting ? undefined : handleLongPress}
     />
   );
 }
 
-function DetailsButton({
-  book,
-  className,
-  style,
-}: Pick<PressableProps, 'className' | 'style'> & { book: Book }) {
-  const { t } = useTranslation();
+function DetailsButton({ book, className, ...pressableProps }: PressableProps & { book: Book }) {
   return (
     <Touchable
-      aria-label={t('library.details.open', { title: book.title })}
+      {...pressableProps}
       onPress={() => openBookDetails(book.id)}
       className={`absolute h-11 w-11 items-center justify-center rounded-full active:bg-black/10 ${className}`}
-      style={style}
     >
       <Icon name="ellipsis-horizontal" size={18} color="secondary" />
     </Touchable>
@@ -94,43 +95,53 @@ export function BookProgress({ book }: { book: Book }) {
 }
 
 export function BookCard({ book, width }: { book: Book; width: number }) {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const labels = useBookLabels(book);
   const isSelected = useIsSelected(book.id);
+  const coverHeight = width / COVER_ASPECT_RATIO;
   return (
     <View className="items-center self-center" style={{ width: width + 12 }}>
-      <BookButton book={book} isSelected={isSelected} className="pb-2.5" style={{ width }}>
-        <View>
-          <BookCover book={book} width={width} />
-          {isSelected !== undefined && (
-            <View
-              className={`absolute inset-0 items-end rounded-cover border-[3px] p-1 ${isSelected ? 'border-primary' : 'border-transparent'}`}
-            >
-              <View className="rounded-full bg-surface p-0.5">
-                <CheckMark isChecked={isSelected} />
-              </View>
+      <BookButton
+        book={book}
+        aria-label={labels.button}
+        isSelected={isSelected}
+        className="pb-2.5"
+        style={{ width }}
+      >
+        <BookCover book={book} width={width} />
+        {isSelected !== undefined && (
+          <View
+            className={`absolute items-end rounded-cover border-[3px] p-1 ${isSelected ? 'border-primary' : 'border-transparent'}`}
+            style={{ width, height: coverHeight }}
+          >
+            <View className="rounded-full bg-surface p-0.5">
+              <CheckMark isChecked={isSelected} />
             </View>
-          )}
-        </View>
+          </View>
+        )}
         <View className="mt-1 min-h-5 flex-row items-center gap-1.5 pr-8">
           <View className="flex-1">
             <ProgressBar value={book.progress} />
           </View>
           <Text variant="tab" color="tertiary" maxFontSizeMultiplier={1.4}>
-            {formatPercent(book.progress)}
+            {labels.progress}
           </Text>
         </View>
-        <CoverCaption title={book.title} author={book.author || t('common.unknownAuthor')} />
+        <CoverCaption title={book.title} author={labels.author} />
       </BookButton>
       {isSelected === undefined && (
-        <DetailsButton book={book} className="right-0" style={{ top: width / COVER_ASPECT_RATIO - 8 }} />
+        <DetailsButton
+          book={book}
+          aria-label={labels.detailsButton}
+          className="right-0"
+          style={{ top: coverHeight - 8 }}
+        />
       )}
     </View>
   );
 }
 
 export function BookRow({ book }: { book: Book }) {
-  const { t } = useTranslation();
+  const labels = useBookLabels(book);
   const isSelected = useIsSelected(book.id);
   const selectionClass = isSelected
     ? 'border-2 border-primary bg-primary-container p-[11px]'
@@ -139,6 +150,7 @@ export function BookRow({ book }: { book: Book }) {
     <View className="mb-2 justify-center">
       <BookButton
         book={book}
+        aria-label={labels.button}
         isSelected={isSelected}
         className={`flex-row items-center gap-3 rounded-row ${selectionClass}`}
         style={{ boxShadow: shadows.row }}
@@ -149,13 +161,15 @@ export function BookRow({ book }: { book: Book }) {
             {book.title}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
-            {book.author || t('common.unknownAuthor')}
+            {labels.author}
           </Text>
           <BookProgress book={book} />
         </View>
         <View className="w-6">{isSelected !== undefined && <CheckMark isChecked={isSelected} />}</View>
       </BookButton>
-      {isSelected === undefined && <DetailsButton book={book} className="right-1" />}
+      {isSelected === undefined && (
+        <DetailsButton book={book} aria-label={labels.detailsButton} className="right-1" />
+      )}
     </View>
   );
 }

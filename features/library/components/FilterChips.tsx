@@ -58,7 +58,7 @@ export function FilterChips({ books }: { books: readonly Book[] }) {
   }
 
   return (
-    <View className="-mr-2.5 flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1 pl-2.5">
       <IconButton
         icon="albums-outline"
         color="primary"

@@ -20,7 +20,7 @@ export function LibraryTiles({ books }: { books: readonly Book[] }) {
   if (columns.length === 0) return null;
   const isRow = width / fontScale >= MIN_ROW_WIDTH;
   return (
-    <View className="py-1">
+    <View className="pt-2.5">
       <TileGroup>
         <View className={`flex-1 gap-[9px] ${isRow ? 'flex-row' : ''}`}>
           {columns.map((column, index) => (

@@ -32,7 +32,7 @@ export function SelectionBar({ visibleBooks }: { visibleBooks: readonly Book[] }
       <Text aria-live="polite" variant="item-title" maxFontSizeMultiplier={1.2} className="flex-1">
         {t('library.selection.count', { count: bookIds.length })}
       </Text>
-      <View className="max-w-sm flex-[2] flex-row">
+      <View className="max-w-sm flex-[3] flex-row">
         <ToolbarButton
           icon={isAllSelected ? 'remove-circle-outline' : 'checkmark-done-outline'}
           label={t(isAllSelected ? 'library.selection.none' : 'library.selection.all')}

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 
+import { CollapsingHeaderProvider } from '@/components/collapsingHeader/CollapsingHeaderProvider';
 import { Screen } from '@/components/Screen';
 import { ImportStatusBanner } from '@/features/import';
 import { useBooksWhileFocused } from '@/hooks/useBooksWhileFocused';
@@ -21,9 +22,11 @@ export function LibraryScreen() {
   if (!hasBooks && searchInput !== '') setSearchInput('');
   return (
     <Screen>
-      <LibraryHeader hasBooks={hasBooks} searchInput={searchInput} onSearchInputChange={setSearchInput} />
+      <CollapsingHeaderProvider>
+        <LibraryHeader hasBooks={hasBooks} searchInput={searchInput} onSearchInputChange={setSearchInput} />
+        {hasBooks ? <BookList books={books} visibleBooks={visibleBooks} query={query} /> : <EmptyLibrary />}
+      </CollapsingHeaderProvider>
       <ImportStatusBanner />
-      {hasBooks ? <BookList books={books} visibleBooks={visibleBooks} query={query} /> : <EmptyLibrary />}
       <SelectionBar visibleBooks={visibleBooks} />
       <BookDetailsSheet />
     </Screen>

@@ -22,7 +22,7 @@ function getSearchText(book: Book): string {
 /** Returns the books whose title or author contains every word of `query`, ignoring case and diacritics. */
 export function searchBooks(books: readonly Book[], query: string): readonly Book[] {
   const words = foldText(query).split(/\s+/);
-  return books.filter((book) => words.every((word) => getSearchText(book).includes(word)));
+  return words.reduce((matches, word) => matches.filter((book) => getSearchText(book).includes(word)), books);
 }
 
 /** Replaces a stored filter whose collection no longer exists. */

@@ -11,10 +11,8 @@ export interface SortOrder {
   direction: 'ascending' | 'descending';
 }
 
-/** A title such as `¿Quién?` or `《红楼梦》` sorts by its first letter. */
-const LEADING_PUNCTUATION = /^[\s"'‘“«([¡¿….《「]+/;
-
 const collationIndexes = new Map<string, CollationIndex>();
+const newestFirstByBooks = new WeakMap<readonly Book[], readonly Book[]>();
 
 export function getDefaultSortOrder(field: SortField): SortOrder {
   return { field, direction: field === 'title' || field === 'author' ? 'ascending' : 'descending' };
@@ -24,12 +22,22 @@ export function getTextRanks(books: readonly Book[], field: 'title' | 'author', 
   const indexKey = `${language}:${field}`;
   const collationIndex = collationIndexes.get(indexKey) ?? new CollationIndex(language);
   collationIndexes.set(indexKey, collationIndex);
-  return collationIndex.getRanks(books.map((book) => book[field].replace(LEADING_PUNCTUATION, '')));
+  return collationIndex.getRanks(books.map((book) => book[field]));
 }
 
-function getSortKeys(books: readonly Book[], field: SortField, language: string): number[] {
-  if (field === 'title' || field === 'author') return getTextRanks(books, field, language);
-  return books.map((book) => (field === 'lastRead' ? (book.lastOpenedAt ?? 0) : book[field]));
+/** Every other order starts from this one, so it is computed once for each state of the library. */
+function sortByNewest(books: readonly Book[]): readonly Book[] {
+  const sortedBooks =
+    newestFirstByBooks.get(books) ?? [...books].sort((first, second) => second.addedAt - first.addedAt);
+  newestFirstByBooks.set(books, sortedBooks);
+  return sortedBooks;
+}
+
+/** A stable sort by integer `ranks`. A typed array sorts in native code, without a call for each comparison. */
+function sortByRank(books: readonly Book[], ranks: readonly number[], sign: number): Book[] {
+  const { length } = books;
+  const keys = new Float64Array(ranks).map((rank, index) => sign * rank * length + index).sort();
+  return [...keys].map((key) => getItemAt(books, key - Math.floor(key / length) * length));
 }
 
 /**
@@ -38,14 +46,14 @@ function getSortKeys(books: readonly Book[], field: SortField, language: string)
  */
 export function sortBooks(books: readonly Book[], { field, direction }: SortOrder, language: string): Book[] {
   const sign = direction === 'ascending' ? 1 : -1;
-  const sortKeys = getSortKeys(books, field, language);
-  const titleRanks = field === 'author' ? getTextRanks(books, 'title', language) : null;
-  return books
-    .map((book, index) => ({
-      book,
-      key: field === 'author' && !book.author ? Number.MAX_SAFE_INTEGER : sign * getItemAt(sortKeys, index),
-      tieBreaker: titleRanks ? getItemAt(titleRanks, index) : -book.addedAt,
-    }))
-    .sort((first, second) => first.key - second.key || first.tieBreaker - second.tieBreaker)
-    .map(({ book }) => book);
+  const sortByText = (items: readonly Book[], textField: 'title' | 'author', textSign: number) =>
+    sortByRank(items, getTextRanks(items, textField, language), textSign);
+  const newestFirst = sortByNewest(books);
+  if (field === 'title') return sortByText(newestFirst, 'title', sign);
+  if (field === 'author') {
+    const sortedBooks = sortByText(sortByText(newestFirst, 'title', 1), 'author', sign);
+    return [...sortedBooks.filter(({ author }) => author), ...sortedBooks.filter(({ author }) => !author)];
+  }
+  const getKey = (book: Book) => (field === 'lastRead' ? (book.lastOpenedAt ?? 0) : book[field]);
+  return [...newestFirst].sort((first, second) => sign * (getKey(first) - getKey(second)));
 }

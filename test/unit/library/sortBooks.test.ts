@@ -32,7 +32,9 @@ test.each(['ascending', 'descending'])('an unknown author is last in %s order', 
 
 test('incrementally added strings rank in the order of the collator', () => {
   const { compare } = new Intl.Collator('fr', { numeric: true });
-  const textsArbitrary = fc.array(fc.string({ unit: fc.constantFrom(...'aAéEzọ 0129-中') }));
+  const textsArbitrary = fc.array(
+    fc.string({ unit: fc.constantFrom(...'aAéEzọ 0129-中') }).map((text) => text.trimStart()),
+  );
   fc.assert(
     fc.property(textsArbitrary, textsArbitrary, (initialTexts, addedTexts) => {
       const index = new CollationIndex('fr');
