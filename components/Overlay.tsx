@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -63,6 +63,8 @@ export function Overlay(props: OverlayProps) {
   const id = useId();
   const theme = useTheme();
   useBackHandler(props.onClose);
+  // KeyboardAvoidingView does not avoid a keyboard that was already open when it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => {
     const newEntry = { ...props, id, theme, isClosing: false };
     updateEntries((entries) =>

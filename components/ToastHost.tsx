@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, fixedColors, shadows } from '@/constants/tokens';
@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const TAB_BAR_CLEARANCE = 80;
 
-export function ToastHost() {
+function CurrentToast() {
   const toast = useToastStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
 
@@ -32,8 +32,8 @@ export function ToastHost() {
 
   return (
     <View
-      className="absolute inset-x-4 items-center"
-      style={[layerStyles.boxNone, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+      className="mx-4 mt-auto items-center"
+      style={[layerStyles.boxNone, { marginBottom: bottom + TAB_BAR_CLEARANCE }]}
     >
       <View
         role="status"
@@ -52,5 +52,14 @@ export function ToastHost() {
         )}
       </View>
     </View>
+  );
+}
+
+/** Stays mounted, so that it knows the keyboard's height before a toast appears. */
+export function ToastHost() {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, layerStyles.boxNone]}>
+      <CurrentToast />
+    </KeyboardAvoidingView>
   );
 }
