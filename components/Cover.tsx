@@ -12,8 +12,14 @@ import { Icon, type IconName } from './Icon';
 import { useTheme } from './theme';
 
 export const COVER_ASPECT_RATIO = 2 / 3;
-/** Below this width the text would be smaller than 11, so a generated cover shows only an initial. */
+/** Below this width a title would be illegible, so a generated cover shows only an initial. */
 const MIN_TITLE_WIDTH = 80;
+const MIN_FONT_SIZE = 8;
+/** The margins, frame and padding on both sides of the title. */
+const TITLE_INSETS = 24;
+const LETTER_WIDTH_EM = 0.62;
+/** Spaces, hyphens and CJK characters. */
+const LINE_BREAK_OPPORTUNITY = /[\s\u2e80-\ud7af-]/;
 const SPINE_GRADIENT: Gradient = ['rgba(0, 0, 0, 0.22)', 'rgba(255, 255, 255, 0.12)', 'rgba(0, 0, 0, 0)'];
 
 interface CoverProps {
@@ -32,9 +38,16 @@ function selectGradient(title: string): Gradient {
   return getItemAt(gradients, sumBy([...title], (character) => character.charCodeAt(0)) % gradients.length);
 }
 
+/** Shrinks the title until its longest word fits on one line. */
+function getTitleFontSize(title: string, width: number): number {
+  const maxWordLength = Math.max(...title.split(LINE_BREAK_OPPORTUNITY).map((word) => word.length));
+  const fittingSize = (width - TITLE_INSETS) / (maxWordLength * LETTER_WIDTH_EM);
+  return Math.min(Math.max(width * 0.115, 11), Math.max(fittingSize, MIN_FONT_SIZE));
+}
+
 function GeneratedCover({ title, author, width, emblem, gradient }: CoverProps) {
   const showsTitle = width >= MIN_TITLE_WIDTH;
-  const fontSize = showsTitle ? Math.max(width * 0.115, 11) : width * 0.45;
+  const fontSize = showsTitle ? getTitleFontSize(title, width) : width * 0.45;
   return (
     <View className="flex-1 p-1.5">
       <GradientFill colors={gradient ?? selectGradient(title)} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { fixedColors, headerGradients } from '@/constants/tokens';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
@@ -27,7 +28,7 @@ export interface HeaderProps {
 export function HeaderRow({ title, subtitle, onBack, logo, actions }: HeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
+    <View className={`min-h-11 flex-row items-center gap-2 ${useIsCompactHeight() ? 'my-1.5' : 'my-3'}`}>
       {onBack && (
         <Touchable
           aria-label={t('common.back')}
@@ -61,7 +62,7 @@ export function HeaderRow({ title, subtitle, onBack, logo, actions }: HeaderProp
 
 export function HeaderCard(props: HeaderProps) {
   return (
-    <View className="mx-2.5 mt-2 overflow-hidden rounded-group px-5 py-3">
+    <View className="mx-2.5 mt-2 overflow-hidden rounded-group px-5">
       <GradientFill colors={headerGradients[useTheme().name]} />
       <HeaderRow {...props} />
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -101,20 +102,29 @@ export function SettingsSwitchRow({ value, onChange, disabled, ...textProps }: S
   );
 }
 
-function RowValue({ value }: { value: string }) {
+function RowTextWithValue({ value, ...textProps }: RowTextProps & { value?: string }) {
+  const isStacked = useIsLargeText();
   return (
-    <Text variant="item-title" color="secondary" className="max-w-[55%] shrink-0 text-right">
-      {value}
-    </Text>
+    <View className={`flex-1 ${isStacked ? '' : 'flex-row items-center gap-2'}`}>
+      <RowText {...textProps} />
+      {value ? (
+        <Text
+          variant="item-title"
+          color="secondary"
+          className={isStacked ? '' : 'max-w-[55%] shrink-0 text-right'}
+        >
+          {value}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 
 /** A read-only row. */
-export function SettingsTextRow({ value, ...textProps }: RowTextProps & { value: string }) {
+export function SettingsTextRow(props: RowTextProps & { value: string }) {
   return (
     <View accessible className={`flex-row items-center gap-2 ${ROW_CLASS}`}>
-      <RowText {...textProps} />
-      <RowValue value={value} />
+      <RowTextWithValue {...props} />
     </View>
   );
 }
@@ -126,15 +136,14 @@ interface SettingsValueRowProps extends RowTextProps {
 }
 
 /** A row that opens a sheet or a screen. */
-export function SettingsValueRow({ value, onPress, disabled, ...textProps }: SettingsValueRowProps) {
+export function SettingsValueRow({ onPress, disabled, ...textProps }: SettingsValueRowProps) {
   return (
     <Touchable
       disabled={disabled}
       onPress={onPress}
       className={`flex-row items-center gap-2 active:bg-surface-variant ${ROW_CLASS}`}
     >
-      <RowText {...textProps} />
-      {value ? <RowValue value={value} /> : null}
+      <RowTextWithValue {...textProps} />
       <Icon name="chevron-forward" size={18} color="tertiary" />
     </Touchable>
   );

@@ -52,7 +52,7 @@ export function SearchHeader({
       <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
         <View className="flex-1 bg-background" />
       </Animated.View>
-      <View className="mx-2.5 mt-2 overflow-hidden rounded-group px-5 py-3" style={layerStyles.boxNone}>
+      <View className="mx-2.5 mt-2 overflow-hidden rounded-group px-5" style={layerStyles.boxNone}>
         <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
           <View className="flex-1 overflow-hidden rounded-group">
             <GradientFill colors={headerGradients[useTheme().name]} />
@@ -69,7 +69,7 @@ export function SearchHeader({
         />
         {isTall && (
           <View
-            className="-mx-1 overflow-hidden"
+            className="-mx-1 -mt-3 mb-3 overflow-hidden"
             style={[layerStyles.boxNone, { height: collapsibleHeight }]}
           >
             <Animated.View style={[slideStyle, fadeStyle]}>

@@ -12,22 +12,28 @@ export function NoMatches({ query }: { query: string }) {
   const { t } = useTranslation();
   const filter = useActiveFilter();
   const filterType = filter.type === 'collection' ? 'collection' : 'status';
+  // Brief, because passages from inside the books can follow.
+  if (query) {
+    return (
+      <Text color="secondary" numberOfLines={3} className="px-1.5 py-2">
+        {t('library.noMatches.searchTitle', { query })}
+      </Text>
+    );
+  }
   return (
     <View className="items-center gap-2 px-6 py-8">
-      <Text role="heading" variant="sheet-title" className="max-w-full text-center" numberOfLines={3}>
-        {query ? t('library.noMatches.searchTitle', { query }) : t('library.noMatches.filterTitle')}
+      <Text role="heading" variant="sheet-title" className="text-center">
+        {t('library.noMatches.filterTitle')}
       </Text>
       <Text color="secondary" className="max-w-sm text-center">
-        {t(`library.noMatches.${query ? 'search' : filterType}`)}
+        {t(`library.noMatches.${filterType}`)}
       </Text>
-      {!query && (
-        <Button
-          variant="secondary"
-          label={t('library.noMatches.showAll')}
-          onPress={() => updateLibraryView({ filter: ALL_BOOKS_FILTER })}
-          className="mt-2"
-        />
-      )}
+      <Button
+        variant="secondary"
+        label={t('library.noMatches.showAll')}
+        onPress={() => updateLibraryView({ filter: ALL_BOOKS_FILTER })}
+        className="mt-2"
+      />
     </View>
   );
 }
