@@ -8,6 +8,7 @@ import { selectWords } from '@/dev/automation/selection';
 
 import { createEpub, createPdf } from '../support/books';
 import { expect, test } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 async function openBackupScreen(app) {
   await app.page.getByRole('tab', { name: 'Settings' }).click();
@@ -72,6 +73,7 @@ test('Replace from the cloud drive names a later book and then removes it', asyn
   await app.getButton('Restore from your drive').click();
   await page.getByRole('radio', { name: /^Replace/ }).click();
   await expect(page.getByRole('alert')).toContainText('Later');
+  await expectAccessibleScreen(page, 'Restore');
   await app.getButton('Replace my library').click();
   await app.getButton('Done').click();
   await page.reload();

@@ -5,6 +5,7 @@ import { listManifestOrigins } from '@/dev/helper/manifestOrigins';
 import { createEpub, createPng } from '../support/books';
 import { sendRange, startFileMirror } from '../support/fileMirror';
 import { expect, test as baseTest } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 const TITLE = 'Frankenstein; Or, The Modern Prometheus';
 
@@ -68,10 +69,12 @@ test('@discover a download can be canceled, refused, retried and read', async ({
 
 test('@discover Download is disabled offline', async ({ app, page, context }) => {
   await app.getButton('Start with a classic').waitFor();
+  await expectAccessibleScreen(page, 'Discover');
   await context.setOffline(true);
   await openItem(app);
   await expect(page.getByRole('alert')).toContainText('Needs a connection');
   await expect(app.getButton(`Download ${TITLE}`)).toBeDisabled();
+  await expectAccessibleScreen(page, 'Catalogue item');
 });
 
 test('@discover only the covers near the viewport are requested', async ({ app, page, mirror }) => {

@@ -1,6 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 import { expect, test } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 const FIRST_TITLE = 'Atlas of Ávila, Book 1';
 
@@ -11,6 +12,7 @@ test.beforeEach(async ({ app, page, appUrl }) => {
 
 test('a title edited after a long press is found without its accents', async ({ app, page }) => {
   await app.getBookItems(FIRST_TITLE).click({ delay: 800 });
+  await expectAccessibleScreen(page, 'Book details');
   await app.getButton('Edit title and author').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Akụkọ Ọhụrụ');
   await app.getButton('Save').click();
@@ -37,6 +39,7 @@ test('a collection made from a selection filters the library after a restart', a
   await page.getByRole('textbox', { name: 'Name' }).fill('Summer');
   await app.getButton('Save').click();
   await expect(page.getByRole('checkbox', { name: 'Summer' })).toBeChecked();
+  await expectAccessibleScreen(page, 'Collections');
   await app.closeSheet();
   await page.getByRole('checkbox', { name: 'Summer 2' }).click();
   await page.reload();

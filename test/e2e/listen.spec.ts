@@ -1,5 +1,6 @@
 import { createEpub } from '../support/books';
 import { test as baseTest, expect } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 import { startAppWithVoiceMirror } from './support/voiceMirror';
 
 const test = baseTest.extend({
@@ -78,6 +79,7 @@ test('returns to the spoken sentence after the user turns away from it', async (
   await app.pressReaderButton('Listen');
   await app.getButton('Download Kathleen').click();
   await app.getButton('Pause').click(PLAYBACK_TIMEOUT);
+  await expectAccessibleScreen(app.page, 'Read-aloud bar');
   await app.turnPages(2);
   await app.getButton('Back to the voice').click();
   await expect.poll(() => app.getVisibleText()).toContain('c1p0w0');
@@ -94,4 +96,5 @@ test('disables voice downloads while offline', async ({ app, page, context }) =>
   await context.setOffline(true);
   await expect(page.getByText('Downloading a voice needs a connection.')).toBeVisible();
   await expect(app.getButton('Download Kathleen')).toBeDisabled();
+  await expectAccessibleScreen(page, 'Voices');
 });

@@ -2,6 +2,7 @@ import { AppDriver } from '@/dev/automation/appDriver';
 
 import { createEpub } from '../support/books';
 import { expect, test } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 async function openShareScreen(app) {
   await app.importFiles([await createEpub()]);
@@ -79,12 +80,14 @@ test('an expired code can be replaced', async ({ app, page }) => {
   await page.getByRole('heading', { name: 'This code has expired' }).waitFor();
   await app.getButton('New code').click();
   await expect(page.getByRole('timer')).toHaveText('Expires in 10:00');
+  await expectAccessibleScreen(page, 'Share');
 });
 
 test('without the camera permission, a pasted code is validated', async ({ app, page }) => {
   await pasteCode(app, 'not a code');
   await expect(page.getByText('Leafkeep can’t use the camera')).toBeAttached();
   await expect(page.getByRole('alert')).toHaveText('That isn’t a Leafkeep code.');
+  await expectAccessibleScreen(page, 'Receive');
 });
 
 test('the system share sheet receives a file named after the book', async ({ app, page }) => {

@@ -7,6 +7,7 @@ import { readMarkedText, selectWords } from '@/dev/automation/selection';
 import { getValidKey, startAiServer } from '../support/aiServer';
 import { createEpub, createPdf } from '../support/books';
 import { expect, test as baseTest } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 const PAGES = ['The keeper Adaeze went down to the harbour.', 'Later Adaeze found the compass.'];
 const BOOK_FACTORIES = {
@@ -44,6 +45,7 @@ for (const format of Object.keys(BOOK_FACTORIES)) {
     await app.getButton('Define').click();
 
     await expect(page.getByRole('heading', { name: 'go', exact: true })).toBeVisible({ timeout: 30_000 });
+    await expectAccessibleScreen(page, 'Dictionary');
   });
 }
 
@@ -62,6 +64,7 @@ test('a shared quote card is a 1080×1350 PNG', async ({ app, page }) => {
   await openTestBook(app);
   await selectWords(page, 'keeper', 'harbour');
   await app.getButton('Quote').click();
+  await expectAccessibleScreen(page, 'Quote card');
 
   const [download] = await Promise.all([page.waitForEvent('download'), app.getButton('Share').click()]);
 
@@ -110,6 +113,7 @@ test('an answer is drawn as text, and its citation opens the book', async ({ app
   await app.getButton('Send').click();
 
   await expect(page.getByTestId('answer')).toHaveText(aiServer.answerText);
+  await expectAccessibleScreen(page, 'AI Assistant');
   await page.getByTestId('citation').click();
   await expect.poll(() => app.getVisibleText()).toContain('keeper');
 });

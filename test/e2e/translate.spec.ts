@@ -4,6 +4,7 @@ import { createUppercaseModel } from '@/dev/shared/uppercaseModel';
 
 import { createEpub, createPdf, createPng } from '../support/books';
 import { expect, test } from './fixtures';
+import { expectAccessibleScreen } from './support/accessibility';
 
 const ILLUSTRATED_BOOK = {
   chapters: [
@@ -85,6 +86,7 @@ test('@check-7 a model needs a connection, then translates a book whose deletion
   await context.setOffline(true);
   await expect(page.getByText('Downloading the model needs a connection')).toBeVisible();
   await expect(app.getButton('Download English to French')).toBeDisabled();
+  await expectAccessibleScreen(page, 'Translate');
 
   await context.setOffline(false);
   await app.getButton('Download English to French').click();
