@@ -49,9 +49,9 @@ function GeneratedCover({ title, author, width, emblem, gradient }: CoverProps) 
   const showsTitle = width >= MIN_TITLE_WIDTH;
   const fontSize = showsTitle ? getTitleFontSize(title, width) : width * 0.45;
   return (
-    <View className="flex-1 p-1.5">
+    <>
       <GradientFill colors={gradient ?? selectGradient(title)} />
-      <View className="flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
+      <View className="m-1.5 flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
         {emblem && showsTitle && <Icon name={emblem} size={Math.round(width * 0.2)} color="white" />}
         <NativeText
           allowFontScaling={false}
@@ -67,7 +67,7 @@ function GeneratedCover({ title, author, width, emblem, gradient }: CoverProps) 
           </NativeText>
         )}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -79,26 +79,22 @@ export function Cover(props: CoverProps) {
   return (
     <View
       aria-hidden
-      className="rounded-cover"
+      className={`overflow-hidden rounded-cover border-divider bg-surface-variant ${isDark ? 'border' : ''}`}
       style={{ width, height: width / COVER_ASPECT_RATIO, boxShadow: shadows.cover }}
     >
-      <View
-        className={`flex-1 overflow-hidden rounded-cover border-divider bg-surface-variant ${isDark ? 'border' : ''}`}
-      >
-        {imageUri && imageUri !== failedUri ? (
-          <Image
-            source={imageUri}
-            recyclingKey={imageUri}
-            accessibilityLabel=""
-            onError={() => setFailedUri(imageUri)}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <GeneratedCover {...props} />
-        )}
-        <View className="absolute inset-y-0 left-0 w-[7%]">
-          <GradientFill colors={SPINE_GRADIENT} direction="horizontal" />
-        </View>
+      {imageUri && imageUri !== failedUri ? (
+        <Image
+          source={imageUri}
+          recyclingKey={imageUri}
+          accessibilityLabel=""
+          onError={() => setFailedUri(imageUri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <GeneratedCover {...props} />
+      )}
+      <View className="absolute inset-y-0 left-0 w-[7%]">
+        <GradientFill colors={SPINE_GRADIENT} direction="horizontal" />
       </View>
     </View>
   );

@@ -7,9 +7,10 @@ interface ProgressBarProps {
   accessibilityLabel?: string;
   /** Draws in white, for use on a gradient. */
   isInverse?: boolean;
+  className?: string;
 }
 
-export function ProgressBar({ value, accessibilityLabel, isInverse }: ProgressBarProps) {
+export function ProgressBar({ value, accessibilityLabel, isInverse, className = '' }: ProgressBarProps) {
   return (
     <View
       role="progressbar"
@@ -19,7 +20,7 @@ export function ProgressBar({ value, accessibilityLabel, isInverse }: ProgressBa
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(value * 100)}
-      className={`h-[3px] overflow-hidden rounded-full ${isInverse ? 'bg-white/30' : 'bg-divider'}`}
+      className={`h-[3px] overflow-hidden rounded-full ${isInverse ? 'bg-white/30' : 'bg-divider'} ${className}`}
     >
       <View
         className={`h-full rounded-full ${isInverse ? 'bg-white' : 'bg-primary'}`}

@@ -84,9 +84,7 @@ export function BookProgress({ book }: { book: Book }) {
   return (
     <View className="flex-row items-center gap-2">
       <FormatBadge format={book.format} />
-      <View className="flex-1">
-        <ProgressBar value={book.progress} />
-      </View>
+      <ProgressBar value={book.progress} className="flex-1" />
       <Text variant="caption" color="tertiary">
         {formatPercent(book.progress)}
       </Text>
@@ -119,9 +117,7 @@ export function BookCard({ book, width }: { book: Book; width: number }) {
           </View>
         )}
         <View className="mt-1 min-h-5 flex-row items-center gap-1.5 pr-8">
-          <View className="flex-1">
-            <ProgressBar value={book.progress} />
-          </View>
+          <ProgressBar value={book.progress} className="flex-1" />
           <Text variant="tab" color="tertiary" maxFontSizeMultiplier={1.4}>
             {labels.progress}
           </Text>
