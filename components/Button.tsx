@@ -39,7 +39,7 @@ export function Button({
   return (
     <Touchable
       {...touchableProps}
-      className={`flex-row items-center justify-center gap-2 rounded-button py-2 ${sizeClass} ${fillClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 ${sizeClass} ${fillClass} ${className}`}
       style={variant === 'primary' ? { boxShadow: shadows.button } : undefined}
     >
       {variant === 'primary' && (

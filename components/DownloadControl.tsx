@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { cancelDownload, useDownloads } from '@/services/downloads';
 import { showErrorToast } from '@/services/toasts';
@@ -28,12 +29,26 @@ export function DownloadControl({ downloadId, name, onDownload, label, isCompact
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const state = useDownloads((downloads) => downloads[downloadId]);
+  const isLargeText = useIsLargeText();
   const buttonProps = {
     variant: isCompact ? 'secondary' : 'primary',
     isCompact,
     disabled: !useIsOnline(),
     onPress: onDownload,
   } as const;
+
+  // A large label would leave the row's text only a few letters a line.
+  if (!state && isCompact && isLargeText) {
+    return (
+      <IconButton
+        icon="download-outline"
+        color="primary"
+        label={t('downloads.downloadItem', { name })}
+        disabled={buttonProps.disabled}
+        onPress={onDownload}
+      />
+    );
+  }
 
   if (!state) {
     return (

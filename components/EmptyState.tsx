@@ -15,7 +15,10 @@ interface EmptyStateProps {
 /** The layout of both empty states and error states. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-2 p-6">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-2 p-6"
+    >
       {typeof illustration === 'string' ? (
         <View className="mb-3 h-20 w-20 items-center justify-center rounded-dialog bg-primary-container">
           <Icon name={illustration} size={40} color="primary" />
@@ -29,7 +32,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       <Text color="secondary" className="max-w-sm text-center">
         {message}
       </Text>
-      <View className="mt-4 flex-row flex-wrap justify-center gap-3">{children}</View>
+      <View className="mt-4 max-w-full flex-row flex-wrap justify-center gap-3">{children}</View>
     </ScrollView>
   );
 }

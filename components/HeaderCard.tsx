@@ -85,7 +85,7 @@ export function HeaderAction({ icon, label, onPress, showsLabel }: HeaderActionP
       >
         <Icon name={icon} size={20} color="white" />
         {showsLabel && (
-          <Text variant="item-title" color="white">
+          <Text variant="item-title" color="white" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {label}
           </Text>
         )}

@@ -60,7 +60,8 @@ export function Slider({
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.primary}
-      style={{ flexGrow: 1, height: 44 }}
+      // The library sizes its content to the last measured width, which would not shrink after a rotation.
+      style={{ flex: 1, height: 44 }}
     />
   );
 }

@@ -10,7 +10,7 @@ export function PrivacyGroup() {
   const analyticsEnabled = useSettings((settings) => settings.analyticsEnabled);
   const hasVendor = getAdapter('analytics') !== null;
   return (
-    <SettingsGroup icon="shield-checkmark-outline" title={t('settings.privacy.title')}>
+    <SettingsGroup icon="lock-closed-outline" title={t('settings.privacy.title')}>
       <SettingsSwitchRow
         title={t('settings.privacy.analytics')}
         description={t(hasVendor ? 'settings.privacy.analyticsDescription' : 'settings.privacy.noVendor')}
