@@ -22,7 +22,7 @@ export function ToolbarButton({ icon, label, onPress, disabled }: ToolbarButtonP
         variant="tab"
         color="secondary"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         className="text-center"
       >
         {label}
