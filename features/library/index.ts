@@ -1,3 +1,6 @@
+// Starts reading the stored view now, so that the first render already has its sort order and filter.
+import './store';
+
 import type { FeatureDescriptor } from '@/services/features';
 import { finishPendingDeletions } from '@/services/library/deleteBooks';
 
