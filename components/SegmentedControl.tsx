@@ -24,7 +24,11 @@ export function SegmentedControl<const Value>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-input bg-surface-variant">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-input bg-surface-variant"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

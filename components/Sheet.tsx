@@ -97,6 +97,7 @@ function SheetPanel({ title, onClose, children, footer, height = 'content' }: Sh
             <View className="flex-1">{children}</View>
           ) : (
             <ScrollView
+              tabIndex={0}
               style={height === 'short' && styles.shortBody}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-4 px-5 pb-5 pt-1"

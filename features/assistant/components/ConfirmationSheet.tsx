@@ -52,6 +52,7 @@ export function ConfirmationSheet({ providerId, request, onConfirm, onCancel }: 
       }
     >
       <FlashList
+        tabIndex={0}
         data={items}
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-3">

@@ -9,7 +9,7 @@ import type { CatalogueItem } from '../services/catalogue';
 import { ItemCard } from './ItemCard';
 
 /** A mounted cell requests its cover, so cells are mounted only just before they become visible. */
-export const DRAW_DISTANCE = 100;
+export const DRAW_DISTANCE = 70;
 
 interface ItemGridProps {
   items: readonly CatalogueItem[];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface StatsCardProps {
   title: string;
@@ -16,7 +17,7 @@ export function StatsCard({ title, subtitle, accessory, children }: StatsCardPro
   return (
     <View className="gap-3.5 rounded-group border border-divider bg-surface p-4">
       <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow gap-0.5">
           <Text role="heading" variant="sheet-title">
             {title}
           </Text>
@@ -43,7 +44,7 @@ interface Metric {
 export function MetricRow({ metrics }: { metrics: Metric[] }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2 rounded-input bg-surface-variant p-3">
+    <View className={`gap-2 rounded-input bg-surface-variant p-3 ${useIsLargeText() ? '' : 'flex-row'}`}>
       {metrics.map(({ label, value, color }) => (
         <View
           key={label}
