@@ -163,8 +163,7 @@ const config: ExpoConfig = {
       {
         android: {
           enabled: true,
-          // For a single `text/plain` share, expo-sharing reports the message text and drops the file.
-          singleShareMimeTypes: BOOK_MIME_TYPES.filter((mimeType) => mimeType !== 'text/plain'),
+          singleShareMimeTypes: BOOK_MIME_TYPES,
           multipleShareMimeTypes: BOOK_MIME_TYPES,
         },
       },

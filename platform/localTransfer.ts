@@ -4,8 +4,5 @@ import { fetchToFile } from './downloader';
 
 export const localTransfer: LocalTransfer = {
   fetchFile: ({ isWifiOnly, ...request }) =>
-    fetchToFile(
-      { ...request, headers: {}, onProgress() {} },
-      { wifiOnly: isWifiOnly, followRedirect: false },
-    ),
+    fetchToFile({ ...request, headers: {}, onProgress() {} }, { wifiOnly: isWifiOnly }),
 };

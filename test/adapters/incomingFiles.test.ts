@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { incomingFiles } from '@/platform/incomingFiles';
 
 import { contentMetadataModule } from './support/contentMetadataModule';
+import { shareIntentModule } from './support/shareIntentModule';
 
 /** Resolves with the argument of the first call to the listener method `methodName`. */
 function waitForListenerCall(methodName) {
@@ -46,13 +47,36 @@ if (Platform.OS === 'android') {
     });
   });
 
-  test('reports the files of a share without its text', async () => {
+  function launchWithShare(payloadValues, streamUri = null) {
     launchWithUrl('leafkeep://expo-sharing');
+    shareIntentModule.getStreamUri.mockResolvedValue(streamUri);
     Object.assign(requireNativeModule('ExpoSharing'), {
-      getSharedPayloads: () => [{ value: 'content://files/Emma.epub' }, { value: 'Read this' }],
+      getSharedPayloads: () => payloadValues.map((value) => ({ value })),
       clearSharedPayloads: jest.fn(),
     });
+  }
+
+  test('reports the files of a share without its text', async () => {
+    launchWithShare(['content://files/Emma.epub', 'Read this']);
 
     expect(await waitForListenerCall('onShare')).toMatchObject([{ uri: 'content://files/Emma.epub' }]);
+  });
+
+  test('reports a single shared TXT, which expo-sharing omits', async () => {
+    launchWithShare([], 'content://files/Emma.txt');
+
+    expect(await waitForListenerCall('onShare')).toMatchObject([{ uri: 'content://files/Emma.txt' }]);
+  });
+
+  test('reports no file for a shared message', async () => {
+    launchWithShare(['Read this']);
+
+    expect(await waitForListenerCall('onShare')).toEqual([]);
+  });
+
+  test('ignores a shared file URI, which could name a private file of the app', async () => {
+    launchWithShare([], 'file:///private/notes.txt');
+
+    expect(await waitForListenerCall('onShare')).toEqual([]);
   });
 }

@@ -1,8 +1,9 @@
 import { getAdapter } from '@/services/device';
 import type { PickedFile } from '@/services/device/system';
+import { i18n } from '@/services/i18n';
 import { findBook } from '@/services/library/books';
 import { openBook } from '@/services/reading/openBook';
-import { showErrorToast } from '@/services/toasts';
+import { showErrorToast, showToast } from '@/services/toasts';
 
 import { resolveDuplicate, useImportQueue } from './importQueue';
 import { closeImportSheet, importFiles, useImportSheet } from './importSheet';
@@ -21,9 +22,15 @@ async function openIncomingFile(file: PickedFile): Promise<void> {
   openBook(book);
 }
 
+/** An app that accepts TXT files is also offered shared links and messages, which have the same MIME type. */
+async function importSharedFiles(files: readonly PickedFile[]): Promise<void> {
+  if (files.length === 0) showToast({ message: i18n.t('import.noFileShared') });
+  else await importFiles(files);
+}
+
 export function receiveIncomingFiles(): void {
   getAdapter('incomingFiles').addListener({
     onOpen: (file) => void openIncomingFile(file).catch(showErrorToast),
-    onShare: (files) => void importFiles(files).catch(showErrorToast),
+    onShare: (files) => void importSharedFiles(files).catch(showErrorToast),
   });
 }

@@ -10,6 +10,7 @@ import { installExpoModules, installTurboModules } from './nativeModules';
 import * as nearbyModules from './nearbyModules';
 import { brightnessModule, volumeKeysModule } from './readerHardwareModules';
 import { deleteSandbox, resetSandbox } from './sandbox';
+import { shareIntentModule } from './shareIntentModule';
 import { sqliteModule } from './sqliteModule';
 import { secureStoreModule, viewShotModule } from './studyModules';
 import * as systemModules from './systemModules';
@@ -45,6 +46,7 @@ installExpoModules({
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
   NetworkInterfaces: nearbyModules.networkInterfacesModule,
+  ShareIntent: shareIntentModule,
   VolumeKeys: volumeKeysModule,
 });
 

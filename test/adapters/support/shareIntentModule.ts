@@ -1,0 +1,1 @@
+export const shareIntentModule = { getStreamUri: jest.fn(async () => null) };
