@@ -4,8 +4,8 @@ import type { FeatureDescriptor } from '@/services/features';
 import { DirectoryImportAction } from './components/DirectoryImportAction';
 import { EncodingSection } from './components/EncodingSection';
 import { ImportSheetLayer } from './components/ImportSheet';
+import { IncomingFilesLayer } from './components/IncomingFilesLayer';
 import { resumeImports } from './services/importQueue';
-import { receiveIncomingFiles } from './services/incomingFiles';
 
 export { ImportStatusBanner } from './components/ImportStatusBanner';
 export { describeImportError } from './services/importFailure';
@@ -13,8 +13,8 @@ export { importFile, type ImportResult } from './services/importFile';
 export { pickAndImportFiles } from './services/importSheet';
 
 export const importFeature: FeatureDescriptor = {
-  rootLayers: [ImportSheetLayer],
-  startupTasks: [resumePreparation, resumeImports, receiveIncomingFiles],
+  rootLayers: [ImportSheetLayer, IncomingFilesLayer],
+  startupTasks: [resumePreparation, resumeImports],
   libraryHeaderActions: [DirectoryImportAction],
   bookDetailsSections: [EncodingSection],
 };

@@ -28,8 +28,9 @@ async function importSharedFiles(files: readonly PickedFile[]): Promise<void> {
   else await importFiles(files);
 }
 
-export function receiveIncomingFiles(): void {
-  getAdapter('incomingFiles').addListener({
+/** Returns a function that stops receiving. */
+export function receiveIncomingFiles(): () => void {
+  return getAdapter('incomingFiles').addListener({
     onOpen: (file) => void openIncomingFile(file).catch(showErrorToast),
     onShare: (files) => void importSharedFiles(files).catch(showErrorToast),
   });
