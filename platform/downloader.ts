@@ -20,7 +20,9 @@ export async function fetchToFile(
   const task = blobUtil
     .config({ ...config, path: getAbsolutePath(destinationPath), overwrite: true, followRedirect: false })
     .fetch('GET', url, { ...DOWNLOAD_HEADERS, ...headers });
-  task.progress({ interval: PROGRESS_INTERVAL_MS }, (receivedBytes) => onProgress(Number(receivedBytes)));
+  task.progress({ interval: PROGRESS_INTERVAL_MS }, (receivedBytes, bodyBytes) =>
+    onProgress(Number(receivedBytes), Number(bodyBytes) > 0 ? Number(bodyBytes) : undefined),
+  );
   const cancelTask = () => task.cancel();
   signal.addEventListener('abort', cancelTask);
   try {

@@ -5,11 +5,12 @@ import type { Downloader } from '@/services/device/network';
 export const fetchDownloader: Downloader = {
   async fetchFile({ url, destinationPath, headers, signal, onProgress }) {
     const response = await fetch(url, { headers, signal, cache: 'no-store' });
+    const bodyBytes = Number(response.headers.get('content-length')) || undefined;
     let receivedBytes = 0;
     const progressStream = new TransformStream<Uint8Array, Uint8Array>({
       transform(chunk, controller) {
         receivedBytes += chunk.length;
-        onProgress(receivedBytes);
+        onProgress(receivedBytes, bodyBytes);
         controller.enqueue(chunk);
       },
     });

@@ -10,7 +10,8 @@ export interface FileRequest {
   destinationPath: string;
   headers: Record<string, string>;
   signal: AbortSignal;
-  onProgress(receivedBytes: number): void;
+  /** `bodyBytes` is the length of the response body, or undefined when the server does not state it. */
+  onProgress(receivedBytes: number, bodyBytes: number | undefined): void;
 }
 
 export interface FileResponse {

@@ -25,10 +25,10 @@ async function fetchWithStallTimeout(request: FileRequest): Promise<FileResponse
     return await getAdapter('downloader').fetchFile({
       ...request,
       signal: controller.signal,
-      onProgress(receivedBytes) {
+      onProgress(receivedBytes, bodyBytes) {
         clearTimeout(stallTimer);
         stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
-        request.onProgress(receivedBytes);
+        request.onProgress(receivedBytes, bodyBytes);
       },
     });
   } catch (error) {
@@ -53,6 +53,14 @@ async function assertBodyLength(path: string, expectedLength: number): Promise<v
   }
 }
 
+/**
+ * Headers are known only after a response ends, but a first body of any length other than `CHUNK_BYTES` is the
+ * whole file. A complete body is ignored, because it can be that of a redirect or an error.
+ */
+function inferTotalBytes(offset: number, receivedBytes: number, bodyBytes: number | undefined) {
+  return offset === 0 && bodyBytes !== CHUNK_BYTES && bodyBytes !== receivedBytes ? bodyBytes : undefined;
+}
+
 /** Completes `partialPath` with range requests, starting at its current size. */
 async function fetchChunks(url: string, partialPath: string, { signal, onProgress }: TransferOptions) {
   const files = getAdapter('files');
@@ -66,7 +74,8 @@ async function fetchChunks(url: string, partialPath: string, { signal, onProgres
       destinationPath: chunkPath,
       headers: { Range: `bytes=${offset}-${offset + CHUNK_BYTES - 1}` },
       signal,
-      onProgress: (receivedBytes) => onProgress(offset + receivedBytes, totalBytes),
+      onProgress: (receivedBytes, bodyBytes) =>
+        onProgress(offset + receivedBytes, totalBytes ?? inferTotalBytes(offset, receivedBytes, bodyBytes)),
     });
     if (status === 200) {
       // The server ignored `Range` and sent the whole file.

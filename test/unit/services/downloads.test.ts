@@ -67,6 +67,14 @@ test('reports progress, then installation, then no state', async () => {
   ]);
 });
 
+test('reports the progress of a file of unknown size that fits in one chunk', async () => {
+  handleRequest = (_request, response) =>
+    response.writeHead(206, { 'Content-Length': 4, 'Content-Range': 'bytes 0-3/4' }).write('ab');
+  void startDownload({ ...createRequest(), sizeBytes: undefined });
+  await expect.poll(getState).toEqual({ status: 'downloading', fraction: 0.5 });
+  await cancelDownload('item');
+});
+
 test('follows a redirect', async () => {
   handleRequest = (request, response) =>
     request.url === '/file'
