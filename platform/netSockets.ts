@@ -1,8 +1,5 @@
 import type { SocketConnection, Sockets } from '@/services/device/nearby';
 
-/** A multiple of 4, so that each slice of base64 decodes separately, to 64 KiB. */
-const WRITE_LENGTH = 87_380;
-
 /** The subset of the API that react-native-tcp-socket and Node's `net` have in common. */
 interface NetSocket {
   on(event: 'data' | 'error' | 'close', listener: (value: unknown) => void): unknown;
@@ -32,17 +29,13 @@ function createConnection(socket: NetSocket): SocketConnection {
 
   return {
     addDataListener: (listener) => void socket.on('data', (data) => listener(String(data))),
-    async writeData(data, encoding) {
-      // Android's `end` discards queued writes, so each write waits for its callback.
-      for (let offset = 0; offset < data.length; offset += WRITE_LENGTH) {
-        await new Promise<void>((resolve, reject) => {
-          rejectPendingWrite = reject;
-          if (isClosed) return handleClose();
-          const slice = data.slice(offset, offset + WRITE_LENGTH);
-          socket.write(slice, encoding, (error) => (error ? reject(error) : resolve()));
-        });
-      }
-    },
+    // Android's `end` discards queued writes, so a write resolves only with its callback.
+    writeData: (data, encoding) =>
+      new Promise((resolve, reject) => {
+        rejectPendingWrite = reject;
+        if (isClosed) return handleClose();
+        socket.write(data, encoding, (error) => (error ? reject(error) : resolve()));
+      }),
     closeConnection() {
       if (!isClosed) socket.end();
     },

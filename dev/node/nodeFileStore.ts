@@ -8,6 +8,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { FileStore } from '@/services/device/files';
 import { sumBy } from '@/utils/arrays';
 
+const HASH_BUFFER_BYTES = 1024 * 1024;
+
 export function createNodeFileStore(rootDirectory: string): FileStore {
   const resolvePath = (relativePath: string) => path.join(rootDirectory, '/', relativePath);
   const readRange = (relativePath: string, offset: number, length: number) =>
@@ -66,7 +68,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     deletePath: (relativePath) => fs.rm(resolvePath(relativePath), { recursive: true, force: true }),
     async hashFile(relativePath) {
       const hash = createHash('sha256');
-      await pipeline(createReadStream(resolvePath(relativePath)), hash);
+      await pipeline(createReadStream(resolvePath(relativePath), { highWaterMark: HASH_BUFFER_BYTES }), hash);
       return hash.digest('hex');
     },
   };

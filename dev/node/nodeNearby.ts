@@ -1,10 +1,8 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { get, type IncomingMessage } from 'node:http';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { createNetSockets } from '@/platform/netSockets';
 import type { Cipher, LocalAddresses, LocalTransfer } from '@/services/device/nearby';
@@ -44,7 +42,7 @@ export function createNodeLocalTransfer(rootDirectory: string): LocalTransfer {
       const response = await new Promise<IncomingMessage>((resolve, reject) => {
         get(url, { signal }, resolve).on('error', reject);
       });
-      await pipeline(response, createWriteStream(filePath));
+      await writeFile(filePath, Buffer.concat(await response.toArray()));
       return { status: response.statusCode ?? 0 };
     },
   };
