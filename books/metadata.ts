@@ -1,16 +1,12 @@
-import * as z from 'zod';
-
 import { collapseWhitespace } from '@/utils/strings';
 
 export const MAX_METADATA_LENGTH = 500;
 
-export const bookMetadataSchema = z.object({
-  title: z.string().nullable(),
-  author: z.string().nullable(),
-  language: z.string().nullable(),
-});
-
-export type BookMetadata = z.infer<typeof bookMetadataSchema>;
+export interface BookMetadata {
+  title: string | null;
+  author: string | null;
+  language: string | null;
+}
 
 const PLACEHOLDER_TITLE_PATTERNS = [
   /^\(?(untitled|unknown|no title|sans titre|sans nom|sin t[ií]tulo|sem t[ií]tulo|unbenannt|ohne titel|无标题|未命名)( document| presentation)?[\s_-]*\d*\)?$/i,

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { useBookStore, type Book } from '@/services/library/books';
 
@@ -9,7 +9,11 @@ export function useBooksWhileFocused(): readonly Book[] {
   useFocusEffect(
     useCallback(() => {
       setBooks(useBookStore.getState().books);
-      return useBookStore.subscribe((state) => setBooks(state.books));
+      return useBookStore.subscribe((state, previousState) => {
+        // Rendering an imported book yields to the import sheet and to input.
+        if (state.books.length > previousState.books.length) startTransition(() => setBooks(state.books));
+        else setBooks(state.books);
+      });
     }, []),
   );
   return books;

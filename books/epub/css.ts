@@ -1,11 +1,7 @@
-import {
-  generate as generateCss,
-  parse as parseCss,
-  walk as walkCss,
-  type Atrule,
-  type CssNode,
-  type Declaration,
-} from 'css-tree';
+import type { Atrule, CssNode, Declaration } from 'css-tree';
+import generateCss from 'css-tree/generator';
+import parseCss from 'css-tree/parser';
+import walkCss from 'css-tree/walker';
 
 import type { ContainerFile } from './container';
 import { CSS_VARIABLES } from './preparedContent';

@@ -1,6 +1,12 @@
 import { getHeadingLevel, hasName, hasVisibleContent } from '@/books/writer/contentModel';
 import type { DocumentChapter } from '@/books/writer/document';
-import { createElement, getPlainText, isElement, type MarkupNode } from '@/books/xml/markupTree';
+import {
+  createElement,
+  getPlainText,
+  getTextLength,
+  isElement,
+  type MarkupNode,
+} from '@/books/xml/markupTree';
 import { sumBy } from '@/utils/arrays';
 
 import { findHeadings } from './headings/findHeadings';
@@ -11,10 +17,6 @@ const MIN_AVERAGE_CHAPTER_LENGTH = 4000;
 const MAX_CHAPTER_COUNT = 10_000;
 /** A longer chapter continues in another file, which bounds the memory needed to prepare it. */
 const MAX_CHAPTER_LENGTH = 280_000;
-
-function getTextLength(node: MarkupNode): number {
-  return isElement(node) ? sumBy(node.children, getTextLength) : node.length;
-}
 
 /** Returns the deepest heading level that starts a chapter, or 0 when none does. */
 function selectChapterLevel(blocks: readonly MarkupNode[]): number {

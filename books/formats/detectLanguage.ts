@@ -1,3 +1,5 @@
+import { franc } from 'franc-min';
+
 import type { DocumentChapter } from '@/books/writer/document';
 import { getPlainText } from '@/books/xml/markupTree';
 
@@ -9,7 +11,7 @@ const SAMPLED_BLOCK_COUNT = 200;
 const MIN_TEXT_LENGTH = 150;
 
 /** Returns a BCP 47 tag, or `und`. It samples the whole book, because front matter is often in English. */
-export async function detectLanguage(chapters: readonly DocumentChapter[]): Promise<string> {
+export function detectLanguage(chapters: readonly DocumentChapter[]): string {
   const blocks = chapters.flatMap(({ body }) => body.children);
   const blockStep = Math.ceil(blocks.length / SAMPLED_BLOCK_COUNT);
   const text = blocks
@@ -22,7 +24,6 @@ export async function detectLanguage(chapters: readonly DocumentChapter[]): Prom
   );
   const sample = excerpts.join('');
   const minLength = /\p{Lo}{5}/u.test(sample) ? 0 : MIN_TEXT_LENGTH;
-  const { franc } = await import('franc-min');
   // Canonicalization maps ISO 639-3 codes to their two-letter equivalents.
   return new Intl.Locale(franc(sample, { minLength })).toString();
 }

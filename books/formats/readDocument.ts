@@ -5,9 +5,11 @@ import type { EpubDocument } from '@/books/writer/streamEpub';
 
 import { readCbz } from './cbz';
 import { detectLanguage } from './detectLanguage';
+import { readDocx } from './docx/readDocx';
 import { readFb2 } from './fb2/readFb2';
 import { readMobi } from './mobi/readMobi';
 import { readOdt } from './odt/readOdt';
+import { packChapters } from './packChapters';
 import { readRtf } from './rtf/readRtf';
 import type { BookSource } from './source';
 import { readTxt } from './txt/readTxt';
@@ -15,8 +17,7 @@ import { readTxt } from './txt/readTxt';
 const READERS: Record<ConvertedFormat, (source: BookSource) => Promise<BookDocument>> = {
   azw3: readMobi,
   cbz: readCbz,
-  // mammoth is slow to initialize, so it is loaded on first use.
-  docx: async (source) => (await import('./docx/readDocx')).readDocx(source),
+  docx: readDocx,
   fb2: readFb2,
   mobi: readMobi,
   odt: readOdt,
@@ -38,7 +39,8 @@ export async function readDocument(
       identifier,
       title: resolveTitle(title, fileName),
       author: /^unknown$/i.test(author ?? '') ? null : author,
-      language: language ?? (await detectLanguage(book.chapters)),
+      language: language ?? detectLanguage(book.chapters),
     },
+    chapters: book.fixedLayout ? book.chapters : packChapters(book.chapters),
   };
 }

@@ -1,4 +1,7 @@
-import { generate, parse, walk, find, type CssNode } from 'css-tree';
+import type { CssNode } from 'css-tree';
+import generate from 'css-tree/generator';
+import parse from 'css-tree/parser';
+import walk from 'css-tree/walker';
 
 /** For formats without stylesheets of their own. It sets no font or color, so the reader's settings apply. */
 export const BOOK_CSS = `
@@ -59,7 +62,7 @@ export function cleanCss(
   const isUnknownUrl = (node: CssNode) => node.type === 'Url' && resolveUrl(node.value) === undefined;
   const tree = parse(css, { context });
   walk(tree, (node, item, list) => {
-    if (list && (isInvalidNode(node) || (node.type === 'Declaration' && find(node, isUnknownUrl)))) {
+    if (list && (isInvalidNode(node) || (node.type === 'Declaration' && walk.find(node, isUnknownUrl)))) {
       list.remove(item);
       return walk.skip;
     }

@@ -1,5 +1,4 @@
 import { buf as computeCrc32 } from 'crc-32';
-import { deflateSync } from 'fflate';
 
 import { assertWithinLimit, MAX_ENTRY_COUNT, MAX_UNPACKED_BYTES } from '@/books/limits';
 import { concatBytes } from '@/utils/bytes';
@@ -19,7 +18,6 @@ const METHOD_STORE = 0;
 const METHOD_DEFLATE = 8;
 /** 2020-01-01 in MS-DOS format. A constant date makes the output a function of the content alone. */
 const MODIFIED_DATE = (40 << 9) | (1 << 5) | 1;
-const DEFLATE_LEVEL = 3;
 
 function encodeFields(fields: readonly Field[]): Uint8Array {
   return Uint8Array.from(
@@ -27,6 +25,17 @@ function encodeFields(fields: readonly Field[]): Uint8Array {
       [value, value >>> 8, value >>> 16, value >>> 24].slice(0, byteCount),
     ),
   );
+}
+
+async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  const { readable, writable } = new CompressionStream('deflate-raw');
+  const writer = writable.getWriter();
+  const [buffer] = await Promise.all([
+    new Response(readable).arrayBuffer(),
+    writer.write(bytes),
+    writer.close(),
+  ]);
+  return new Uint8Array(buffer);
 }
 
 /**
@@ -39,9 +48,9 @@ export class ZipWriter {
 
   constructor(private readonly sink: ByteSink) {}
 
-  addText(path: string, text: string): Promise<void> {
+  async addText(path: string, text: string): Promise<void> {
     const content = new TextEncoder().encode(text);
-    return this.addEntry(path, METHOD_DEFLATE, content, deflateSync(content, { level: DEFLATE_LEVEL }));
+    await this.addEntry(path, METHOD_DEFLATE, content, await deflateBytes(content));
   }
 
   addUncompressed(path: string, content: Uint8Array, range?: FileRange): Promise<void> {

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 
 import { assertWithinLimit, MAX_NESTING_DEPTH } from '@/books/limits';
+import { sumBy } from '@/utils/arrays';
 
 /** A mutable tree without parent links, which the format readers build and rearrange. */
 export interface MarkupElement {
@@ -44,6 +45,10 @@ export function listElements(nodes: readonly MarkupNode[], name: string): Markup
 export function getPlainText(node: MarkupNode | undefined): string {
   if (!isElement(node)) return node ?? '';
   return node.name === 'br' ? ' ' : node.children.map(getPlainText).join('');
+}
+
+export function getTextLength(node: MarkupNode): number {
+  return isElement(node) ? sumBy(node.children, getTextLength) : node.length;
 }
 
 /** Returns the top-level nodes of `markup`. Names keep their namespace prefix. */

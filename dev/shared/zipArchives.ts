@@ -1,4 +1,11 @@
-import { BlobReader, configure, Uint8ArrayWriter, ZipReader, type FileEntry } from '@zip.js/zip.js';
+import {
+  BlobReader,
+  configure,
+  Uint8ArrayReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  type FileEntry,
+} from '@zip.js/zip.js';
 import pLimit from 'p-limit';
 
 import type { Archives } from '@/services/device/archives';
@@ -7,12 +14,19 @@ import type { FileStore } from '@/services/device/files';
 configure({ useWebWorkers: false });
 
 const EXTRACTION_CONCURRENCY = 8;
+/** Each read of a Blob is a call to another process, so an archive up to this size is read whole. */
+const MAX_BUFFERED_BYTES = 32 * 1024 * 1024;
 
 /** Implements Archives with zip.js. `openBlob` returns a lazily read Blob for a storage path. */
 export function createZipArchives(files: FileStore, openBlob: (path: string) => Promise<Blob>): Archives {
   async function readEntries(archivePath: string): Promise<FileEntry[]> {
+    const blob = await openBlob(archivePath);
+    const reader =
+      blob.size <= MAX_BUFFERED_BYTES
+        ? new Uint8ArrayReader(new Uint8Array(await blob.arrayBuffer()))
+        : new BlobReader(blob);
     // Like the native library, this lists an unsafe path and refuses only to extract it.
-    const entries = await new ZipReader(new BlobReader(await openBlob(archivePath))).getEntries({
+    const entries = await new ZipReader<unknown>(reader).getEntries({
       filenameValidation: 'tolerant',
     });
     return entries.filter((entry) => !entry.directory);

@@ -9,7 +9,8 @@ import { findBook, updateBook, type Book } from '@/services/library/books';
 import { scheduleTask } from '@/services/scheduler';
 import { logError } from '@/utils/logging';
 
-import { loadManifest, loadTextChunk, prepareEpub, saveManifest } from './preparedFiles';
+import { ensureEpubPreparation } from './epubPreparation';
+import { loadManifest, loadTextChunk, saveManifest } from './preparedFiles';
 import { deleteAllUnpackedBooks, evictUnpackedBooks, recordUnpackedSize } from './unpackedBooks';
 
 const enqueueTask = pLimit(1);
@@ -35,7 +36,9 @@ async function prepareBook(bookId: string): Promise<void> {
   if (!book) return;
   // The journal deletes the files written here if the book is deleted in the meantime.
   await runJournaled(bookId, () =>
-    book.format === 'pdf' ? preparePdf(book) : scheduleTask('indexing', () => prepareEpub(book)),
+    book.format === 'pdf'
+      ? preparePdf(book)
+      : scheduleTask('indexing', () => ensureEpubPreparation(book).completion),
   );
   if (!findBook(bookId)) return;
   if (book.format === 'epub') await recordUnpackedSize(bookId);

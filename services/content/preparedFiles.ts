@@ -6,11 +6,12 @@ import { getChunkIndex, type BookManifest } from '@/books/manifest';
 import { getBookPaths } from '@/books/storageLayout';
 import type { SectionText } from '@/books/text/types';
 import { getAdapter } from '@/services/device';
-import { updateBook, type Book } from '@/services/library/books';
+import type { Book } from '@/services/library/books';
 import { converter } from '@/services/pages/converter';
 import { getItemAt } from '@/utils/arrays';
 import { createSingleFlight } from '@/utils/singleFlight';
 
+import { ensureEpubPreparation, findEpubPreparation, startEpubPreparation } from './epubPreparation';
 import { ensureArchiveExtracted } from './unpackedBooks';
 
 /** The limit on the total JSON length of the parsed files kept in memory. */
@@ -18,7 +19,6 @@ const MAX_CACHED_LENGTH = 8_000_000;
 
 const parsedFiles = new LRUCache<string, object>({ maxSize: MAX_CACHED_LENGTH });
 const runFileRead = createSingleFlight<object>();
-const runEpubPreparation = createSingleFlight<void>();
 
 export function clearParsedFiles(): void {
   parsedFiles.clear();
@@ -28,19 +28,9 @@ function getPdfParams(book: Book) {
   return { bookId: book.id, file: { path: book.filePath, size: book.fileSize } };
 }
 
-async function writePreparedFiles(book: Book): Promise<void> {
-  await ensureArchiveExtracted(book.id, book.filePath);
-  await updateBook(book.id, await converter.prepareEpub({ bookId: book.id }));
-}
-
-/** Writes every prepared file of an EPUB and stores the page count that results. */
-export function prepareEpub(book: Book): Promise<void> {
-  return runEpubPreparation(book.id, () => writePreparedFiles(book));
-}
-
 async function deleteDerivedData(bookId: string): Promise<void> {
   const { manifest, archiveEntries, preparedDirectory, unpackedDirectory } = getBookPaths(bookId);
-  // The first two mark their directories as complete.
+  // Without the first two, the files that an interrupted deletion leaves are written again.
   for (const path of [manifest, archiveEntries, preparedDirectory, unpackedDirectory]) {
     await getAdapter('files').deletePath(path);
   }
@@ -51,20 +41,17 @@ async function deleteDerivedData(bookId: string): Promise<void> {
 
 /** Replaces the file of `book` with the EPUB at `epubPath`, and prepares it again. */
 export async function replaceEpub(book: Book, epubPath: string): Promise<void> {
-  let isReplaced = false;
-  // While a preparation of the old file is running, the call waits for that one instead of starting the task.
-  while (!isReplaced) {
-    await runEpubPreparation(book.id, async () => {
-      isReplaced = true;
-      await deleteDerivedData(book.id);
-      await getAdapter('files').movePath(epubPath, book.filePath);
-      await writePreparedFiles(book);
-    });
-  }
+  while (findEpubPreparation(book.id)) await Promise.allSettled([findEpubPreparation(book.id)?.completion]);
+  await startEpubPreparation(book, async () => {
+    await deleteDerivedData(book.id);
+    await getAdapter('files').movePath(epubPath, book.filePath);
+  }).completion;
 }
 
-/** Rewrites the section file `sectionIndex` of an EPUB after its unpacked files were evicted. */
+/** Resolves once the section file `sectionIndex` of an EPUB exists, when it was evicted or is not yet written. */
 export async function restoreEpubSection(book: Book, sectionIndex: number): Promise<void> {
+  const preparation = findEpubPreparation(book.id);
+  if (preparation) return preparation.waitForFile(getBookPaths(book.id).getSection(sectionIndex));
   await ensureArchiveExtracted(book.id, book.filePath);
   await converter.restoreEpubSection({ bookId: book.id, sectionIndex });
 }
@@ -89,10 +76,15 @@ async function loadPreparedFile<Value extends object>(
   return (parsedFiles.get(path) ?? (await runFileRead(path, readOrRebuild))) as Value;
 }
 
+function loadEpubFile<Value extends object>(book: Book, path: string): Promise<Value> {
+  return loadPreparedFile(path, () => ensureEpubPreparation(book).waitForFile(path));
+}
+
 export function loadManifest(book: Book): Promise<BookManifest> {
-  return loadPreparedFile(getBookPaths(book.id).manifest, () =>
-    book.format === 'pdf' ? converter.writePdfManifest(getPdfParams(book)) : prepareEpub(book),
-  );
+  const path = getBookPaths(book.id).manifest;
+  return book.format === 'pdf'
+    ? loadPreparedFile(path, () => converter.writePdfManifest(getPdfParams(book)))
+    : loadEpubFile(book, path);
 }
 
 /** Replaces the file by a rename, because the reader page may be reading it. */
@@ -106,15 +98,14 @@ export async function saveManifest(book: Book, manifest: BookManifest): Promise<
 
 /** Returns the text of the sections from `manifest.chunkStartIndexes[chunkIndex]` to the next chunk. */
 export function loadTextChunk(book: Book, chunkIndex: number): Promise<SectionText[]> {
-  return loadPreparedFile(getBookPaths(book.id).getTextChunk(chunkIndex), () =>
-    book.format === 'pdf'
-      ? converter.writePdfTextChunk({ ...getPdfParams(book), chunkIndex })
-      : prepareEpub(book),
-  );
+  const path = getBookPaths(book.id).getTextChunk(chunkIndex);
+  return book.format === 'pdf'
+    ? loadPreparedFile(path, () => converter.writePdfTextChunk({ ...getPdfParams(book), chunkIndex }))
+    : loadEpubFile(book, path);
 }
 
 export function loadAnchorIndex(book: Book): Promise<AnchorIndex> {
-  return loadPreparedFile(getBookPaths(book.id).anchors, () => prepareEpub(book));
+  return loadEpubFile(book, getBookPaths(book.id).anchors);
 }
 
 async function loadChunkItem<Item>(
@@ -136,6 +127,6 @@ export function loadSectionText(book: Book, sectionIndex: number): Promise<Secti
 
 export function loadCfiMap(book: Book, sectionIndex: number): Promise<CfiMap> {
   return loadChunkItem(book, sectionIndex, (chunkIndex) =>
-    loadPreparedFile<CfiMap[]>(getBookPaths(book.id).getCfiChunk(chunkIndex), () => prepareEpub(book)),
+    loadEpubFile<CfiMap[]>(book, getBookPaths(book.id).getCfiChunk(chunkIndex)),
   );
 }

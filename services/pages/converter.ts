@@ -12,9 +12,31 @@ import { PAGE_TERMINATED_CODE, PageConnection } from './pageConnection';
 const INACTIVITY_TIMEOUT_SECONDS = 120;
 const COPY_BUFFER_BYTES = 4 * 1024 * 1024;
 
+const fileListeners = new Set<(path: string) => void>();
+
+/** Calls `listener` with the path of each file that the page completes. Returns a function that removes it. */
+export function addConverterFileListener(listener: (path: string) => void): () => void {
+  fileListeners.add(listener);
+  return () => void fileListeners.delete(listener);
+}
+
+const signalsByOutputPath = new Map<string, AbortSignal | undefined>();
+
+/** Runs a conversion to `outputPath`, and makes its next write fail once `signal` has aborted. */
+export function runCancelable<Result>(
+  outputPath: string,
+  signal: AbortSignal | undefined,
+  runConversion: () => Promise<Result>,
+): Promise<Result> {
+  signalsByOutputPath.set(outputPath, signal);
+  return runConversion().finally(() => signalsByOutputPath.delete(outputPath));
+}
+
 export const converterConnection = new PageConnection('converter', converterMethods, converterHostMethods, {
   ...fileRangeHandlers,
   async appendOutput({ path, isFirst, base64, range }) {
+    if (signalsByOutputPath.get(path)?.aborted)
+      throw new CodedError('canceled', `Writing "${path}" was aborted`);
     const files = getAdapter('files');
     await files.writeFile(path, base64, { encoding: 'base64', append: !isFirst });
     for (let copiedBytes = 0; range && copiedBytes < range.length; copiedBytes += COPY_BUFFER_BYTES) {
@@ -27,7 +49,9 @@ export const converterConnection = new PageConnection('converter', converterMeth
     const files = getAdapter('files');
     const temporaryPath = `${STAGING_ROOT}/converter-${writeId}.part`;
     await files.writeFile(temporaryPath, content, { encoding, append: !isFirst });
-    if (isLast) await files.movePath(temporaryPath, path);
+    if (!isLast) return;
+    await files.movePath(temporaryPath, path);
+    for (const listener of fileListeners) listener(path);
   },
 });
 

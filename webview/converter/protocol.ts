@@ -2,7 +2,6 @@ import * as z from 'zod';
 
 import { CONVERTED_FORMATS } from '@/books/detectFormat';
 import { TEXT_ENCODINGS } from '@/books/formats/txt/encodings';
-import { bookMetadataSchema } from '@/books/metadata';
 import type { RpcMethods } from '@/utils/rpc';
 import { fileRangeMethods, storagePathSchema, storedFileSchema } from '@/webview/shared/protocol';
 
@@ -18,7 +17,10 @@ const stagingPath = storagePathSchema.regex(/^staging\//);
 /** An extracted file keeps its name from the archive, so any character is valid, but no `..` segment. */
 const importedFilePath = z.string().regex(/^(?!.*\/\.\.(\/|$))(inbox|staging)\//s);
 
-const inspectionSchema = bookMetadataSchema.extend({
+const inspectionSchema = z.object({
+  title: z.string().nullable(),
+  author: z.string().nullable(),
+  language: z.string().nullable(),
   /** True when the cover and the thumbnail were written to `coverDirectory`. */
   hasCover: z.boolean(),
   /** For an EPUB, these two are provisional until `prepareEpub` returns. */

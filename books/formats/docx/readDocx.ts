@@ -27,8 +27,18 @@ const TEXT_PART_PATH =
 const LAYOUT_MARKUP =
   /<w:(?:spacing|ind|bidi|lang|rFonts|sz|szCs|color|kern|widowControl|proofErr|noProof|lastRenderedPageBreak|lsdException|bookmarkEnd|jc w:val="(?:left|start|both)")(?: [^<>]*)?\/>| (?:w:rsid\w*|xml:space)="\w*"/g;
 const EMPTY_PROPERTIES = /<w:rPr(?:\/|><\/w:rPr)>/g;
+/** Consecutive text runs with the same properties, which editing and spell checking leave. Captures their start tags. */
+const RUN_SEQUENCE = /(<w:r>(?:<w:rPr>(?:<[^<>]*\/>)*<\/w:rPr>)?<w:t>)[^<]*(?:<\/w:t><\/w:r>\1[^<]*)+/g;
 const NOTE_ID = /^(foot|end)note--?\d+$/;
 const BACKLINK_HREF = /^#(foot|end)note-ref-/;
+
+/** The time that mammoth takes is proportional to the number of elements. */
+function simplifyMarkup(xml: string): string {
+  return xml
+    .replace(LAYOUT_MARKUP, '')
+    .replace(EMPTY_PROPERTIES, '')
+    .replace(RUN_SEQUENCE, (runs, startTags: string) => runs.replaceAll(`</w:t></w:r>${startTags}`, ''));
+}
 
 /**
  * Returns a package in which every part other than text contains only its own path. mammoth then never loads an
@@ -39,9 +49,7 @@ async function createTextOnlyPackage(source: BookSource): Promise<Uint8Array> {
     source.entries.map(async (entry) => {
       if (!TEXT_PART_PATH.test(entry.path))
         return [entry.path, new TextEncoder().encode(entry.path)] as const;
-      const xml = decodeMarkup(await readTextEntry(source, entry))
-        .replace(LAYOUT_MARKUP, '')
-        .replace(EMPTY_PROPERTIES, '');
+      const xml = simplifyMarkup(decodeMarkup(await readTextEntry(source, entry)));
       assertXmlDepth(xml);
       return [entry.path, new TextEncoder().encode(xml)] as const;
     }),

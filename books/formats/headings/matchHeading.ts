@@ -53,6 +53,8 @@ const NUMERAL_PATTERN = new RegExp(
   'i',
 );
 
+/** A CJK character, a bracket or a quotation mark, none of which can start an alphabetic heading. */
+const CHINESE_LINE_START = /^[\u2e80-\u9fff[“]/;
 const CHINESE_NUMBER = '[\\d０-９〇○零一二两兩三四五六七八九十廿百千万萬壹贰叁肆伍陆柒捌玖拾佰仟]{1,9}';
 /** The lookaheads exclude words that only start like a division, such as 回合 (round) and 节课 (lesson). */
 const CHINESE_LABEL_PATTERN = new RegExp(
@@ -99,5 +101,5 @@ function matchAlphabeticHeading(text: string): HeadingMatch | null {
 export function matchHeading(line: string): HeadingMatch | null {
   if (line.length > MAX_HEADING_LENGTH) return null;
   const text = line.replace(/\s+/g, ' ');
-  return matchChineseHeading(text) ?? matchAlphabeticHeading(text);
+  return CHINESE_LINE_START.test(text) ? matchChineseHeading(text) : matchAlphabeticHeading(text);
 }

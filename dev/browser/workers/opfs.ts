@@ -3,9 +3,14 @@ import { getBaseName, getParentPath } from '@/utils/paths';
 /** The storage root is a subdirectory of the origin private file system, beside the SQLite pool. */
 const ROOT_NAME = 'files';
 
+let rootHandle: FileSystemDirectoryHandle | undefined;
+
 export async function getDirectoryHandle(path: string, create = false): Promise<FileSystemDirectoryHandle> {
-  let handle = await navigator.storage.getDirectory();
-  for (const name of [ROOT_NAME, ...path.split('/')]) {
+  rootHandle ??= await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle(ROOT_NAME, { create: true });
+  let handle = rootHandle;
+  for (const name of path.split('/')) {
     if (name !== '' && name !== '.') handle = await handle.getDirectoryHandle(name, { create });
   }
   return handle;

@@ -9,7 +9,7 @@ import { findBookByContent, insertBook, type Book } from '@/services/library/boo
 import { CodedError, getErrorMessage, isStorageFullError } from '@/utils/codedError';
 import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from '@/webview/converter/protocol';
 
-import { stageBook } from './stageBook';
+import { detectStoredFormat, stageBook } from './stageBook';
 
 export interface ImportRequest {
   readonly file: PickedFile;
@@ -22,6 +22,10 @@ interface ImportOptions {
   readonly localCopyPath?: string;
   /** Keeps the book out of the library when it aborts before the book is stored. */
   readonly signal?: AbortSignal;
+  /** The SHA-256 digest of the file, when the caller has already computed it. */
+  readonly contentHash?: string;
+  /** Called as soon as the book is in the library, before the temporary files are deleted. */
+  onStored?(book: Book): void;
 }
 
 /** For `duplicate`, `book` is the book with the same content that is already in the library. */
@@ -43,8 +47,9 @@ function assertNotAborted(signal: AbortSignal | undefined): void {
 /** Stages the files, renames their directory, and inserts the row last. A failure leaves no file behind. */
 function storeBook(
   { file, source, allowDuplicate }: ImportRequest,
-  { localCopyPath, signal }: ImportOptions,
+  options: ImportOptions,
 ): Promise<ImportResult> {
+  const { localCopyPath, signal, onStored } = options;
   const files = getAdapter('files');
   const id = getAdapter('random').createUuid();
   return runJournaled(id, async (stagingDirectory) => {
@@ -52,18 +57,24 @@ function storeBook(
     if (!localCopyPath) await copyPickedFile(file, sourcePath);
     const fileSize = await files.getSize(sourcePath);
     assertWithinLimit('fileTooLarge', fileSize, MAX_FILE_BYTES);
-    const contentHash = await files.hashFile(sourcePath);
+    const sourceFile = { path: sourcePath, size: fileSize };
+    // A file of an unsupported format is refused without waiting for its digest.
+    const [contentHash, detectedFormat] = await Promise.all([
+      options.contentHash ?? files.hashFile(sourcePath),
+      detectStoredFormat(sourcePath, file.name),
+    ]);
     const existingBook = findBookByContent(fileSize, contentHash);
     if (existingBook && !allowDuplicate) return { outcome: 'duplicate', book: existingBook };
 
     assertNotAborted(signal);
-    const sourceFile = { path: sourcePath, size: fileSize };
     const staged = await stageBook({
       bookId: id,
       stagingDirectory,
       sourceFile,
       fileName: file.name,
       contentHash,
+      detectedFormat,
+      signal,
     });
     assertNotAborted(signal);
 
@@ -98,6 +109,7 @@ function storeBook(
     else if (!localCopyPath) await files.deletePath(sourcePath);
     await files.movePath(stagingDirectory, bookDirectory);
     await insertBook(book);
+    onStored?.(book);
     return { outcome: 'imported', book };
   });
 }

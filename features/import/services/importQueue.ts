@@ -63,12 +63,14 @@ function setJobState(pendingImport: PendingImport, state: ImportJobState): void 
   if (!isJobActive(updatedJob) && !isAwaitingUser(state)) releaseJob(updatedJob);
 }
 
-async function runImport({ id, request }: PendingImport, signal: AbortSignal): Promise<ImportJobState> {
+async function runImport(job: PendingImport, signal: AbortSignal): Promise<ImportJobState> {
   const releaseLock = getAdapter('wakeLock').acquireLock('import');
   try {
-    const { outcome, book } = await importFile(request, {
-      localCopyPath: await waitForLocalCopy(id),
+    const { outcome, book } = await importFile(job.request, {
+      localCopyPath: await waitForLocalCopy(job.id),
       signal,
+      // A book that was stored just as the user canceled is still reported.
+      onStored: ({ id }) => setJobState(job, { status: 'done', bookId: id }),
     });
     if (outcome === 'imported') trackEvent('book_imported');
     return { status: outcome === 'imported' ? 'done' : 'duplicate', bookId: book.id };
@@ -87,8 +89,8 @@ async function runJob(job: PendingImport, signal: AbortSignal): Promise<ImportJo
   if (signal.aborted) return { status: 'canceled' };
   setJobState(job, { status: 'converting' });
   const state = await runImport(job, signal);
-  // A book that was stored just as the user canceled is still reported.
-  if (signal.aborted && state.status !== 'done') return { status: 'canceled' };
+  if (state.status === 'done') return state;
+  if (signal.aborted) return { status: 'canceled' };
   setJobState(job, state);
   const { duplicatePolicy } = useImportQueue.getState();
   if (state.status === 'duplicate' && duplicatePolicy) resolveDuplicate(job, duplicatePolicy);

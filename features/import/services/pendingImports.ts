@@ -42,8 +42,9 @@ export async function listPendingImports(): Promise<PendingImport[]> {
 
 async function copyToInbox({ id, request: { file } }: PendingImport): Promise<void> {
   const files = getAdapter('files');
-  if (!copiesByImportId.has(id) || (await files.hasPath(getInboxPath(id)))) return;
-  if ((await files.getFreeBytes()) < (file.size ?? 0) + RESERVED_BYTES) return;
+  if (!copiesByImportId.has(id)) return;
+  const [hasCopy, freeBytes] = await Promise.all([files.hasPath(getInboxPath(id)), files.getFreeBytes()]);
+  if (hasCopy || freeBytes < (file.size ?? 0) + RESERVED_BYTES) return;
   const temporaryPath = `${STAGING_ROOT}/${id}.part`;
   try {
     await copyPickedFile(file, temporaryPath);

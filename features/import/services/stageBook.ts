@@ -2,7 +2,7 @@ import { detectFormat, type DetectedFormat, type SourceFormat } from '@/books/de
 import { TEXT_SOURCE_FILE_NAME } from '@/books/storageLayout';
 import { ensureArchiveExtracted } from '@/services/content/unpackedBooks';
 import { getAdapter } from '@/services/device';
-import { converter } from '@/services/pages/converter';
+import { converter, runCancelable } from '@/services/pages/converter';
 import { sumBy } from '@/utils/arrays';
 import type { BookInspection } from '@/webview/converter/protocol';
 import type { StoredFile } from '@/webview/shared/protocol';
@@ -15,12 +15,22 @@ interface StagingRequest {
   readonly sourceFile: StoredFile;
   readonly fileName: string;
   readonly contentHash: string;
+  readonly detectedFormat: DetectedFormat;
+  readonly signal: AbortSignal | undefined;
 }
 
 export interface StagedBook extends BookInspection {
   readonly originalFormat: SourceFormat;
   /** The name under which the source file belongs in the book directory. Null when it is not kept. */
   readonly keptSourceName: string | null;
+}
+
+export function detectStoredFormat(path: string, fileName: string): Promise<DetectedFormat> {
+  return detectFormat({
+    fileName,
+    readBytes: (offset, length) => getAdapter('files').readBytes(path, offset, length),
+    listEntries: () => getAdapter('archives').listEntries(path),
+  });
 }
 
 /** Refuses an archive that cannot fit, instead of filling the disk first. */
@@ -36,14 +46,11 @@ async function assertSpaceForExtraction({ entries }: DetectedFormat): Promise<vo
 export async function stageBook({
   bookId,
   stagingDirectory,
+  detectedFormat,
+  signal,
   ...source
 }: StagingRequest): Promise<StagedBook> {
-  const { sourceFile, fileName } = source;
-  const detectedFormat = await detectFormat({
-    fileName,
-    readBytes: (offset, length) => getAdapter('files').readBytes(sourceFile.path, offset, length),
-    listEntries: () => getAdapter('archives').listEntries(sourceFile.path),
-  });
+  const { sourceFile } = source;
   await assertSpaceForExtraction(detectedFormat);
   const { format, entries } = detectedFormat;
   if (format === 'pdf') {
@@ -56,12 +63,10 @@ export async function stageBook({
     const inspection = await converter.inspectEpub({ bookId, coverDirectory: stagingDirectory });
     return { ...inspection, originalFormat: format, keptSourceName: 'book.epub' };
   }
-  const inspection = await convertFile({
-    ...source,
-    format,
-    entries,
-    outputPath: `${stagingDirectory}/book.epub`,
-  });
+  const outputPath = `${stagingDirectory}/book.epub`;
+  const inspection = await runCancelable(outputPath, signal, () =>
+    convertFile({ ...source, format, entries, outputPath }),
+  );
   return {
     ...inspection,
     originalFormat: format,

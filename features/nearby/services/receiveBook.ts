@@ -38,7 +38,10 @@ export async function receiveBook(sender: Sender, options: ReceiveOptions): Prom
   try {
     await downloadFiles(sender, directory, options);
     const file = { uri: files.getUri(localCopyPath), name: `book.${format}`, size: fileSizes.book };
-    const result = await importFile({ file, source: 'nearby' }, { localCopyPath, signal: options.signal });
+    const result = await importFile(
+      { file, source: 'nearby' },
+      { localCopyPath, signal: options.signal, contentHash: sender.route.code.sha256 },
+    );
     if (result.outcome === 'imported') await applyOffer(result.book, sender.offer, directory);
     return result;
   } finally {

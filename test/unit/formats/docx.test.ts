@@ -40,3 +40,10 @@ test('copies an image unchanged', async () => {
   );
   expect(Buffer.from(book.files['EPUB/image-0.png'])).toEqual(files['word/media/a.png']);
 });
+
+test('merges consecutive runs only when their properties are equal', async () => {
+  const createRun = (text, properties = '') => `<w:r><w:rPr>${properties}</w:rPr><w:t>${text}</w:t></w:r>`;
+  const runs = [['a'], ['b'], ['c', '<w:i/>'], ['d', '<w:i/>'], ['e', '<w:b/>'], ['f']];
+  const body = `<w:p>${runs.map((run) => createRun(...run)).join('')}</w:p>`;
+  expect((await convertBook(createDocx(body))).markup).toBe('<p>ab<em>cd</em><strong>e</strong>f</p>');
+});

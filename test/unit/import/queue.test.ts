@@ -52,6 +52,16 @@ test('canceling keeps only the books that were already imported', async () => {
   expect(listTitles()).toEqual(['One']);
 });
 
+test('canceling stops a conversion at its next write', async () => {
+  const { convertToEpub } = converter;
+  const conversionSpy = vi.spyOn(converter, 'convertToEpub').mockImplementation((params) => {
+    cancelImports();
+    return convertToEpub(params);
+  });
+  await enqueueImports([await createRequest('One')]);
+  await expect(conversionSpy.mock.results[0].value).rejects.toMatchObject({ code: 'canceled' });
+});
+
 test('canceled imports are not resumed', async () => {
   await importAndCancel();
   expect(await listPendingImports()).toEqual([]);
