@@ -27,15 +27,19 @@ function encodeFields(fields: readonly Field[]): Uint8Array {
   );
 }
 
+async function readAllBytes(stream: ReadableStream<Uint8Array>): Promise<Uint8Array> {
+  const reader = stream.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader.read(); !result.done; result = await reader.read())
+    chunks.push(result.value);
+  return concatBytes(chunks);
+}
+
 async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
   const { readable, writable } = new CompressionStream('deflate-raw');
   const writer = writable.getWriter();
-  const [buffer] = await Promise.all([
-    new Response(readable).arrayBuffer(),
-    writer.write(bytes),
-    writer.close(),
-  ]);
-  return new Uint8Array(buffer);
+  const [output] = await Promise.all([readAllBytes(readable), writer.write(bytes), writer.close()]);
+  return output;
 }
 
 /**

@@ -28,6 +28,8 @@ const parser = new XMLParser({
   ignorePiTags: true,
   parseTagValue: false,
   trimValues: false,
+  // Otherwise the path of every node is formatted for the processors, which ignore it.
+  jPath: false,
   maxNestedTags: MAX_NESTING_DEPTH,
   // DTD entities stay unexpanded, which bounds the output size. Books also use undeclared HTML entities.
   processEntities: false,

@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { createSHA256 } from 'hash-wasm';
 import { toUint8Array } from 'js-base64';
 
@@ -7,6 +8,9 @@ import { getBaseName, getParentPath } from '@/utils/paths';
 
 import { getFileUrl } from '../fileUrls';
 import { findHandle, getDirectoryHandle, getFileHandle, openFile } from './opfs';
+
+/** Web Crypto hashes at the speed of a phone's native call, but cannot stream. */
+const MAX_NATIVE_DIGEST_BYTES = 32 * 1024 * 1024;
 
 /** Unless its file handle stays referenced, `createSyncAccessHandle` can stay pending forever in Chromium. */
 const pendingFileHandles = new Set<FileSystemFileHandle>();
@@ -109,8 +113,11 @@ export const opfsFileStore: FileStore = {
     }
   },
   async hashFile(path) {
+    const file = await openFile(path);
+    if (file.size <= MAX_NATIVE_DIGEST_BYTES)
+      return bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', await file.arrayBuffer())));
     const hasher = await createSHA256();
-    for await (const chunk of (await openFile(path)).stream()) hasher.update(chunk);
+    for await (const chunk of file.stream()) hasher.update(chunk);
     return hasher.digest('hex');
   },
 };
