@@ -7,6 +7,8 @@ import type { ConverterHost } from './environment';
 
 /** As base64, a chunk fills 480 KiB of a bridge message. */
 const CHUNK_BYTE_COUNT = 360 * 1024;
+/** A shorter range joins the current chunk, which saves a round trip and three file operations. */
+const MIN_RANGE_BYTE_COUNT = 64 * 1024;
 
 /** Sends a file to the host in chunks, with one in flight while the next is produced. */
 export class BridgeFileWriter {
@@ -19,9 +21,9 @@ export class BridgeFileWriter {
     private readonly path: string,
   ) {}
 
-  /** With `range`, the host copies the same bytes from a stored file instead. */
+  /** With `range`, the host can copy the same bytes from a stored file instead. */
   async writeBytes(bytes: Uint8Array, range?: FileRange): Promise<void> {
-    if (range) return this.sendPendingBytes(range);
+    if (range && range.length >= MIN_RANGE_BYTE_COUNT) return this.sendPendingBytes(range);
     for (let offset = 0; offset < bytes.length;) {
       const part = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT - this.pendingByteCount);
       this.pendingChunks.push(part);

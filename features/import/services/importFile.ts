@@ -18,8 +18,8 @@ export interface ImportRequest {
 }
 
 interface ImportOptions {
-  /** An existing copy of the file in the app's storage. A successful import can move it. */
-  readonly localCopyPath?: string;
+  /** A copy of the file in the app's storage. A successful import can move it. */
+  readonly localCopyPath?: string | Promise<string | undefined>;
   /** Keeps the book out of the library when it aborts before the book is stored. */
   readonly signal?: AbortSignal;
   /** The SHA-256 digest of the file, when the caller has already computed it. */
@@ -40,6 +40,12 @@ export async function copyPickedFile(file: PickedFile, destinationPath: string):
     });
 }
 
+async function getValidSize(path: string): Promise<number> {
+  const size = await getAdapter('files').getSize(path);
+  assertWithinLimit('fileTooLarge', size, MAX_FILE_BYTES);
+  return size;
+}
+
 function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CodedError('canceled', 'The import was aborted');
 }
@@ -49,17 +55,16 @@ function storeBook(
   { file, source, allowDuplicate }: ImportRequest,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  const { localCopyPath, signal, onStored } = options;
+  const { signal, onStored } = options;
   const files = getAdapter('files');
   const id = getAdapter('random').createUuid();
   return runJournaled(id, async (stagingDirectory) => {
+    const localCopyPath = await options.localCopyPath;
     const sourcePath = localCopyPath ?? `${stagingDirectory}/source`;
     if (!localCopyPath) await copyPickedFile(file, sourcePath);
-    const fileSize = await files.getSize(sourcePath);
-    assertWithinLimit('fileTooLarge', fileSize, MAX_FILE_BYTES);
-    const sourceFile = { path: sourcePath, size: fileSize };
-    // A file of an unsupported format is refused without waiting for its digest.
-    const [contentHash, detectedFormat] = await Promise.all([
+    // A file that is too large or unsupported is refused without waiting for its digest.
+    const [fileSize, contentHash, detectedFormat] = await Promise.all([
+      getValidSize(sourcePath),
       options.contentHash ?? files.hashFile(sourcePath),
       detectStoredFormat(sourcePath, file.name),
     ]);
@@ -70,7 +75,7 @@ function storeBook(
     const staged = await stageBook({
       bookId: id,
       stagingDirectory,
-      sourceFile,
+      sourceFile: { path: sourcePath, size: fileSize },
       fileName: file.name,
       contentHash,
       detectedFormat,

@@ -67,7 +67,7 @@ async function runImport(job: PendingImport, signal: AbortSignal): Promise<Impor
   const releaseLock = getAdapter('wakeLock').acquireLock('import');
   try {
     const { outcome, book } = await importFile(job.request, {
-      localCopyPath: await waitForLocalCopy(job.id),
+      localCopyPath: waitForLocalCopy(job.id),
       signal,
       // A book that was stored just as the user canceled is still reported.
       onStored: ({ id }) => setJobState(job, { status: 'done', bookId: id }),
