@@ -11,6 +11,9 @@ interface Context {
   readonly sectionDepth: number;
 }
 
+/** calibre can put a whole chapter in its `<title>`. In a longer title, only the first paragraph is the heading. */
+const MAX_TITLE_LENGTH = 500;
+
 /** The HTML name and class of each FB2 element that needs no other change. */
 const HTML_EQUIVALENTS = new Map<string, readonly [name: string, className?: string]>([
   ['p', ['p']],
@@ -34,13 +37,30 @@ function convertChildren(parent: XmlElement, context: Context): MarkupNode[] {
   );
 }
 
-function convertTitle(title: XmlElement, parentName: string, context: Context): MarkupNode {
-  const paragraphs = getChildElements(title, 'p');
-  const lines = (paragraphs.length > 0 ? paragraphs : [title])
+function convertTitleLines(
+  paragraphs: readonly XmlElement[],
+  parentName: string,
+  context: Context,
+): MarkupNode {
+  const lines = paragraphs
     .map((line) => createElement('span', { id: line.attributes.id }, convertChildren(line, context)))
     .flatMap((line, index) => (index === 0 ? [line] : [createElement('br'), line]));
   if (parentName === 'section' && context.isMainBody) return createHeading(context.sectionDepth, lines);
   return createElement('p', { class: parentName === 'body' ? 'title' : 'subtitle' }, lines);
+}
+
+function convertTitle(title: XmlElement, parentName: string, context: Context): MarkupNode | MarkupNode[] {
+  const paragraphs = getChildElements(title, 'p');
+  const [firstParagraph] = paragraphs;
+  if (!firstParagraph) return convertTitleLines([title], parentName, context);
+  if (getTextContent(title).length <= MAX_TITLE_LENGTH)
+    return convertTitleLines(paragraphs, parentName, context);
+  const content = {
+    ...title,
+    name: parentName,
+    children: title.children.slice(title.children.indexOf(firstParagraph) + 1),
+  };
+  return [convertTitleLines([firstParagraph], parentName, context), ...convertChildren(content, context)];
 }
 
 function convertSection(section: XmlElement, context: Context): MarkupNode | MarkupNode[] {

@@ -42,6 +42,12 @@ test('nests the contents like the sections', async () => {
   expect((await convertBook(createFb2(body))).toc).toEqual(['One Dawn', '  A']);
 });
 
+test('treats the prose inside an oversized title as paragraphs', async () => {
+  const paragraph = `<p>${'The tide came in. '.repeat(40)}</p>`;
+  const body = `<body><section><title><p>III</p>${paragraph}</title></section></body>`;
+  expect((await convertBook(createFb2(body))).markup).toContain(`<span>III</span></h1>${paragraph}`);
+});
+
 test('converts a stanza to verse', async () => {
   const { markup } = await convertBook(
     createFb2('<body><poem><stanza><v>a</v><v>b</v></stanza></poem></body>'),
