@@ -5,7 +5,6 @@ import type { EpubDocument } from '@/books/writer/streamEpub';
 
 import { readCbz } from './cbz';
 import { detectLanguage } from './detectLanguage';
-import { readDocx } from './docx/readDocx';
 import { readFb2 } from './fb2/readFb2';
 import { readMobi } from './mobi/readMobi';
 import { readOdt } from './odt/readOdt';
@@ -14,10 +13,15 @@ import { readRtf } from './rtf/readRtf';
 import type { BookSource } from './source';
 import { readTxt } from './txt/readTxt';
 
+/** mammoth takes as long to initialize as all other readers together, so it is loaded separately. */
+export async function loadDocxReader() {
+  return (await import('./docx/readDocx')).readDocx;
+}
+
 const READERS: Record<ConvertedFormat, (source: BookSource) => Promise<BookDocument>> = {
   azw3: readMobi,
   cbz: readCbz,
-  docx: readDocx,
+  docx: async (source) => (await loadDocxReader())(source),
   fb2: readFb2,
   mobi: readMobi,
   odt: readOdt,
