@@ -42,7 +42,12 @@ export function ThemeSwatches({
               </NativeText>
               <View className="absolute -right-2 -top-2">{isSelected && <CheckMark isChecked />}</View>
             </View>
-            <Text variant="caption" color={isSelected ? 'primary' : 'secondary'} className="text-center">
+            <Text
+              maxFontSizeMultiplier={1.4}
+              variant="caption"
+              color={isSelected ? 'primary' : 'secondary'}
+              className="text-center"
+            >
               {label}
             </Text>
           </Touchable>

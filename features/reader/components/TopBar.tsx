@@ -25,11 +25,23 @@ export function TopBar() {
       <View className="min-h-14 flex-row items-center px-1.5">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
         <View className={`flex-1 px-1 ${isReady ? '' : 'mr-11'}`}>
-          <Text role="heading" variant="item-title" numberOfLines={1} className="text-center">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            role="heading"
+            variant="item-title"
+            numberOfLines={1}
+            className="text-center"
+          >
             {title}
           </Text>
           {labels?.chapter ? (
-            <Text variant="caption" color="tertiary" numberOfLines={1} className="text-center">
+            <Text
+              maxFontSizeMultiplier={1.4}
+              variant="caption"
+              color="tertiary"
+              numberOfLines={1}
+              className="text-center"
+            >
               {labels.chapter}
             </Text>
           ) : null}
