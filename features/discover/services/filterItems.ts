@@ -1,4 +1,4 @@
-import { foldText } from '@/utils/foldText';
+import { searchBooks } from '@/utils/searchBooks';
 
 import { SUBJECTS, type CatalogueItem, type Subject } from './catalogue';
 
@@ -17,23 +17,13 @@ export interface SubjectSection {
   items: CatalogueItem[];
 }
 
-const searchTexts = new WeakMap<CatalogueItem, string>();
-
-function getSearchText(item: CatalogueItem): string {
-  const text = searchTexts.get(item) ?? foldText(`${item.title} ${item.author}`);
-  searchTexts.set(item, text);
-  return text;
-}
-
-/** An item matches `query` when its title and author together contain every word of it. */
 export function filterItems(items: readonly CatalogueItem[], { query, language, subject }: CatalogueFilter) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return items.filter(
+  const filteredItems = items.filter(
     (item) =>
       (language === null || item.language === language) &&
-      (subject === null || item.subjects.includes(subject)) &&
-      words.every((word) => getSearchText(item).includes(word)),
+      (subject === null || item.subjects.includes(subject)),
   );
+  return query ? searchBooks(filteredItems, query) : filteredItems;
 }
 
 /** Returns `uiLanguage`, or null when no item is in that language. */

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Book } from '@/services/library/books';
 import { useCollectionStore } from '@/services/library/collections';
+import { searchBooks } from '@/utils/searchBooks';
 
-import { filterBooks, resolveFilter, searchBooks, type BookFilter } from '../services/filterBooks';
+import { filterBooks, resolveFilter, type BookFilter } from '../services/filterBooks';
 import { sortBooks } from '../services/sortBooks';
 import { useLibraryView } from '../store';
 

@@ -1,29 +1,11 @@
 import type { Book } from '@/services/library/books';
 import type { Collection } from '@/services/library/collections';
 import { getReadingStatus, type ReadingStatus } from '@/services/library/readingStatus';
-import { foldText } from '@/utils/foldText';
 
 export type BookFilter =
   { type: 'all' } | { type: 'status'; status: ReadingStatus } | { type: 'collection'; collectionId: string };
 
 export const ALL_BOOKS_FILTER: BookFilter = { type: 'all' };
-
-/** A changed book is a new object, so an entry is never stale. */
-const searchTextsByBook = new WeakMap<Book, string>();
-
-function getSearchText(book: Book): string {
-  const cachedText = searchTextsByBook.get(book);
-  if (cachedText !== undefined) return cachedText;
-  const searchText = foldText(`${book.title} ${book.author}`);
-  searchTextsByBook.set(book, searchText);
-  return searchText;
-}
-
-/** Returns the books whose title or author contains every word of `query`, ignoring case and diacritics. */
-export function searchBooks(books: readonly Book[], query: string): readonly Book[] {
-  const words = foldText(query).split(/\s+/);
-  return words.reduce((matches, word) => matches.filter((book) => getSearchText(book).includes(word)), books);
-}
 
 /** Replaces a stored filter whose collection no longer exists. */
 export function resolveFilter(filter: BookFilter, collections: readonly Collection[]): BookFilter {

@@ -1,7 +1,7 @@
 import { i18n } from '@/services/i18n';
 import { useBookStore } from '@/services/library/books';
+import { searchBooks } from '@/utils/searchBooks';
 
-import { searchBooks } from './filterBooks';
 import { getTextRanks } from './sortBooks';
 
 const STEP_INTERVAL_MS = 200;

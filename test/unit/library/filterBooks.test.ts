@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { countBooksByStatus, resolveFilter, searchBooks } from '@/features/library/services/filterBooks';
+import { countBooksByStatus, resolveFilter } from '@/features/library/services/filterBooks';
+import { searchBooks } from '@/utils/searchBooks';
 
 const books = [
   { title: 'Akụkọ Ọdịnala', author: 'Nkechi Eze', progress: 0, lastOpenedAt: null },
