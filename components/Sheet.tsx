@@ -106,7 +106,9 @@ function SheetPanel({ title, onClose, children, footer, height = 'content' }: Sh
               {!isFooterPinned && footer}
             </ScrollView>
           )}
-          {footer && isFooterPinned && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+          {footer && isFooterPinned && (
+            <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View>
+          )}
         </View>
       </Animated.View>
     </View>
