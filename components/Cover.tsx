@@ -7,7 +7,6 @@ import { getAdapter } from '@/services/device';
 import type { Book } from '@/services/library/books';
 import { getItemAt, sumBy } from '@/utils/arrays';
 
-import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './theme';
 
@@ -20,7 +19,10 @@ const TITLE_INSETS = 24;
 const LETTER_WIDTH_EM = 0.62;
 /** Spaces, hyphens and CJK characters. */
 const LINE_BREAK_OPPORTUNITY = /[\s\u2e80-\ud7af-]/;
-const SPINE_GRADIENT: Gradient = ['rgba(0, 0, 0, 0.22)', 'rgba(255, 255, 255, 0.12)', 'rgba(0, 0, 0, 0)'];
+const SPINE_STYLE = {
+  backgroundImage:
+    'linear-gradient(to right, rgba(0, 0, 0, 0.22), rgba(255, 255, 255, 0.12), rgba(0, 0, 0, 0))',
+};
 
 interface CoverProps {
   title: string;
@@ -45,44 +47,46 @@ function getTitleFontSize(title: string, width: number): number {
   return Math.min(Math.max(width * 0.115, 11), Math.max(fittingSize, MIN_FONT_SIZE));
 }
 
-function GeneratedCover({ title, author, width, emblem, gradient }: CoverProps) {
+function CoverLettering({ title, author, width, emblem }: CoverProps) {
   const showsTitle = width >= MIN_TITLE_WIDTH;
   const fontSize = showsTitle ? getTitleFontSize(title, width) : width * 0.45;
   return (
-    <>
-      <GradientFill colors={gradient ?? selectGradient(title)} />
-      <View className="m-1.5 flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
-        {emblem && showsTitle && <Icon name={emblem} size={Math.round(width * 0.2)} color="white" />}
-        <NativeText
-          allowFontScaling={false}
-          numberOfLines={emblem ? 4 : 5}
-          className="max-w-full text-center text-white"
-          style={{ fontFamily: fontFamilies.serif, fontSize, lineHeight: fontSize * 1.35 }}
-        >
-          {showsTitle ? title : [...title][0]}
+    <View className="m-1.5 flex-1 items-center justify-center gap-2 rounded-corner border border-white/30 px-1">
+      {emblem && showsTitle && <Icon name={emblem} size={Math.round(width * 0.2)} color="white" />}
+      <NativeText
+        allowFontScaling={false}
+        numberOfLines={emblem ? 4 : 5}
+        className="max-w-full text-center text-white"
+        style={{ fontFamily: fontFamilies.serif, fontSize, lineHeight: fontSize * 1.35 }}
+      >
+        {showsTitle ? title : [...title][0]}
+      </NativeText>
+      {showsTitle && author !== '' && (
+        <NativeText allowFontScaling={false} numberOfLines={2} className="text-center text-tab text-white">
+          {author}
         </NativeText>
-        {showsTitle && author !== '' && (
-          <NativeText allowFontScaling={false} numberOfLines={2} className="text-center text-tab text-white">
-            {author}
-          </NativeText>
-        )}
-      </View>
-    </>
+      )}
+    </View>
   );
 }
 
 /** Shows `imageUri`, or a generated cover when it is null or fails to load. Hidden from screen readers. */
 export function Cover(props: CoverProps) {
-  const { imageUri, width } = props;
+  const { title, imageUri, width, gradient } = props;
   const { isDark } = useTheme();
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasImage = imageUri && imageUri !== failedUri;
+  // A GradientFill would add native views to every cell of a grid.
+  const backgroundImage = hasImage
+    ? undefined
+    : `linear-gradient(to bottom right, ${(gradient ?? selectGradient(title)).join(', ')})`;
   return (
     <View
       aria-hidden
       className={`overflow-hidden rounded-cover border-divider bg-surface-variant ${isDark ? 'border' : ''}`}
-      style={{ width, height: width / COVER_ASPECT_RATIO, boxShadow: shadows.cover }}
+      style={{ width, height: width / COVER_ASPECT_RATIO, boxShadow: shadows.cover, backgroundImage }}
     >
-      {imageUri && imageUri !== failedUri ? (
+      {hasImage ? (
         <Image
           source={imageUri}
           recyclingKey={imageUri}
@@ -91,11 +95,9 @@ export function Cover(props: CoverProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <GeneratedCover {...props} />
+        <CoverLettering {...props} />
       )}
-      <View className="absolute inset-y-0 left-0 w-[7%]">
-        <GradientFill colors={SPINE_GRADIENT} direction="horizontal" />
-      </View>
+      <View className="absolute inset-y-0 left-0 w-[7%]" style={SPINE_STYLE} />
     </View>
   );
 }

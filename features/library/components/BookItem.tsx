@@ -97,12 +97,12 @@ export function BookCard({ book, width }: { book: Book; width: number }) {
   const isSelected = useIsSelected(book.id);
   const coverHeight = width / COVER_ASPECT_RATIO;
   return (
-    <View className="items-center self-center" style={{ width: width + 12 }}>
+    <>
       <BookButton
         book={book}
         aria-label={labels.button}
         isSelected={isSelected}
-        className="pb-2.5"
+        className="self-center pb-2.5"
         style={{ width }}
       >
         <BookCover book={book} width={width} />
@@ -132,7 +132,7 @@ export function BookCard({ book, width }: { book: Book; width: number }) {
           style={{ top: coverHeight - 8 }}
         />
       )}
-    </View>
+    </>
   );
 }
 
