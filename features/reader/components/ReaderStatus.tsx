@@ -14,7 +14,7 @@ export function ReaderLoading() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View className="absolute inset-0 items-center justify-center gap-3">
+    <View className="absolute inset-0 items-center justify-center gap-3 bg-background">
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Text color="tertiary">{t('reader.opening')}</Text>
       <TopBar />
