@@ -4,6 +4,7 @@ import type { SectionText } from '@/books/text/types';
 import type { Database } from '@/services/database';
 import { createLazyDatabase, openWithSchema } from '@/services/database/lazyDatabase';
 import { getItemAt } from '@/utils/arrays';
+import { yieldToEventLoop } from '@/utils/eventLoop';
 
 /**
  * The index stores neither text nor term positions, which keeps it small. It yields the sections that
@@ -27,6 +28,8 @@ const MAX_QUERY_TERM_COUNT = 8;
 const MIN_PREFIX_LENGTH = 3;
 /** About one novel. Each write creates an FTS5 segment with its own copy of the vocabulary. */
 const MAX_BUFFERED_ROW_COUNT = 500;
+/** After this long, the interface gets a turn. */
+const TIME_SLICE_MS = 30;
 
 type BlockRow = [rowId: number, terms: string];
 
@@ -97,7 +100,12 @@ export async function createIndexWriter(bookId: string) {
     );
   return {
     async addSections(sections: SectionText[], startSectionIndex: number): Promise<void> {
+      let sliceStartTime = performance.now();
       for (const [index, section] of sections.entries()) {
+        if (performance.now() - sliceStartTime > TIME_SLICE_MS) {
+          await yieldToEventLoop();
+          sliceStartTime = performance.now();
+        }
         const firstRowId = bookKey * ROWS_PER_BOOK + (startSectionIndex + index) * ROWS_PER_SECTION;
         bufferedRows.push(...createBlockRows(section, firstRowId));
       }
