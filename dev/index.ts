@@ -1,3 +1,5 @@
+import './browser/coveredScreens.css';
+
 import { startApp } from '@/app/startApp';
 
 import { createBrowserDevice } from './browser/device';

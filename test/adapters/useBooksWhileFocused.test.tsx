@@ -25,9 +25,11 @@ function changeBooksWhileCovered(books) {
       </Stack.Navigator>
     </NavigationContainer>,
   );
-  act(() => navigation.navigate('Reader'));
   onRender.mockClear();
-  act(() => useBookStore.setState({ books }));
+  act(() => {
+    navigation.navigate('Reader');
+    useBookStore.setState({ books });
+  });
 }
 
 test('a covered screen does not render for a progress change', () => {

@@ -66,3 +66,13 @@ test('scrolling collapses the search field and keeps the filter chips on screen'
   await expect(page.getByRole('searchbox')).not.toBeInViewport();
   await expect(page.getByRole('checkbox', { name: 'All 15' })).toBeInViewport();
 });
+
+test('a library under the reader keeps only its visible books mounted', async ({ app, page, appUrl }) => {
+  await app.getButton('Import').waitFor();
+  await page.goto(`${appUrl}/?generate=120`);
+  await app.openBook();
+  await app.showReaderBars();
+  await page.setViewportSize({ width: 360, height: 700 });
+  await app.pressReaderButton('Contents');
+  expect(await app.getBookItems().count()).toBeLessThan(60);
+});
