@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>Adding your books</h1>
-  <p>In the library, tap <b>Import</b> and choose one file or a few hundred. Leafkeep reads EPUB and PDF, and converts MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT and CBZ. A book that is locked by a shop or by a password cannot be opened.</p>
+  <p>In the library, tap <b>Import</b> (+) and choose one file or a few hundred. Leafkeep reads EPUB and PDF, and converts MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT and CBZ. A book that is locked by a shop or by a password cannot be opened.</p>
   <p>Press and hold a cover to change its title, put it in a collection, or pass it to a phone nearby. <b>Discover</b> has about two thousand free classics.</p>
 </section>
 <section>

@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>Añadir tus libros</h1>
-  <p>En la biblioteca, toca <b>Importar</b> y elige un archivo o varios cientos. Leafkeep lee EPUB y PDF, y convierte MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT y CBZ. No se puede abrir un libro bloqueado por una tienda o con contraseña.</p>
+  <p>En la biblioteca, toca <b>Importar</b> (+) y elige un archivo o varios cientos. Leafkeep lee EPUB y PDF, y convierte MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT y CBZ. No se puede abrir un libro bloqueado por una tienda o con contraseña.</p>
   <p>Mantén pulsada una portada para cambiar el título, guardarla en una colección o enviarla a un teléfono cercano. <b>Descubrir</b> ofrece unos dos mil clásicos gratuitos.</p>
 </section>
 <section>

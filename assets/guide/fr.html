@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>Ajouter vos livres</h1>
-  <p>Dans la bibliothèque, touchez <b>Importer</b> et choisissez un fichier, ou des centaines. Leafkeep lit les EPUB et les PDF, et convertit les MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT et CBZ. Un livre verrouillé par une boutique ou un mot de passe ne peut pas être ouvert.</p>
+  <p>Dans la bibliothèque, touchez <b>Importer</b> (+) et choisissez un fichier, ou des centaines. Leafkeep lit les EPUB et les PDF, et convertit les MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT et CBZ. Un livre verrouillé par une boutique ou un mot de passe ne peut pas être ouvert.</p>
   <p>Appuyez longuement sur une couverture pour changer son titre, la ranger dans une collection ou l’envoyer à un téléphone proche. <b>Découvrir</b> propose environ deux mille classiques gratuits.</p>
 </section>
 <section>

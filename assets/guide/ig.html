@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>Itinye akwụkwọ gị</h1>
-  <p>N’ọbá akwụkwọ, pịa <b>Bubata</b> ma họrọ otu faịlụ ma ọ bụ ọtụtụ narị. Leafkeep na-agụ EPUB na PDF, na-agbanwekwa MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT na CBZ. Agaghị emepeli akwụkwọ ụlọ ahịa ma ọ bụ okwuntughe kpọchiri.</p>
+  <p>N’ọbá akwụkwọ, pịa <b>Bubata</b> (+) ma họrọ otu faịlụ ma ọ bụ ọtụtụ narị. Leafkeep na-agụ EPUB na PDF, na-agbanwekwa MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT na CBZ. Agaghị emepeli akwụkwọ ụlọ ahịa ma ọ bụ okwuntughe kpọchiri.</p>
   <p>Pịa mkpuchi akwụkwọ ma jide ya ka ị gbanwee aha ya, tinye ya na nchịkọta, ma ọ bụ zigara ya ekwentị dị nso. <b>Chọpụta</b> nwere ihe dị ka puku akwụkwọ ochie abụọ n’efu.</p>
 </section>
 <section>

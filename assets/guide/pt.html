@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>Adicionar seus livros</h1>
-  <p>Na biblioteca, toque em <b>Importar</b> e escolha um arquivo ou centenas. O Leafkeep lê EPUB e PDF, e converte MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT e CBZ. Um livro bloqueado por uma loja ou por senha não pode ser aberto.</p>
+  <p>Na biblioteca, toque em <b>Importar</b> (+) e escolha um arquivo ou centenas. O Leafkeep lê EPUB e PDF, e converte MOBI, AZW3, FB2, DOCX, ODT, RTF, TXT e CBZ. Um livro bloqueado por uma loja ou por senha não pode ser aberto.</p>
   <p>Mantenha uma capa pressionada para mudar o título, colocá-la em uma coleção ou enviá-la a um celular próximo. <b>Descobrir</b> tem cerca de dois mil clássicos gratuitos.</p>
 </section>
 <section>

@@ -5,7 +5,7 @@
 </section>
 <section>
   <h1>添加图书</h1>
-  <p>在书库中点按<b>导入</b>，选择一个或几百个文件。Leafkeep 可以阅读 EPUB 和 PDF，并能转换 MOBI、AZW3、FB2、DOCX、ODT、RTF、TXT 和 CBZ。被书店或密码锁定的书无法打开。</p>
+  <p>在书库中点按<b>导入</b>（+），选择一个或几百个文件。Leafkeep 可以阅读 EPUB 和 PDF，并能转换 MOBI、AZW3、FB2、DOCX、ODT、RTF、TXT 和 CBZ。被书店或密码锁定的书无法打开。</p>
   <p>长按封面可以修改书名、归入书单，或发送给附近的手机。<b>发现</b>中有约两千本免费经典。</p>
 </section>
 <section>
