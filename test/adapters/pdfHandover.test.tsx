@@ -20,6 +20,9 @@ import {
   webPage,
 } from './support/readerHarness';
 
+// Saving a position would wait for the converter page, which this file does not mount.
+jest.mock('@/services/reading/progress');
+
 jest.mock('@/utils/logging');
 
 setUpReader();

@@ -17,6 +17,9 @@ import {
 } from './support/readerHarness';
 import { keepAwakeModule } from './support/systemModules';
 
+// Saving a position would wait for the converter page, which this file does not mount.
+jest.mock('@/services/reading/progress');
+
 setUpReader();
 
 async function openScan() {

@@ -15,7 +15,6 @@ import { createRpcEndpoint } from '@/utils/rpc';
 import { readerMethods } from '@/webview/reader/protocol';
 import { PAGE_READY_MESSAGE } from '@/webview/shared/protocol';
 
-jest.mock('@/services/reading/progress');
 jest.mock('@/components/PageWebView', () => ({ PageWebView: () => null }));
 
 export const INITIAL_PAGE_INDEX = 4;
