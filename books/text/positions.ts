@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { TextPosition, TextRange } from './types';
+import { BLOCK_SEPARATOR, type TextPosition, type TextRange } from './types';
 
 export const textPositionSchema = z.object({
   sectionIndex: z.int().nonnegative(),
@@ -17,4 +17,9 @@ export function comparePositions(first: TextPosition, second: TextPosition): num
 
 export function createCollapsedRange(position: TextPosition): TextRange {
   return { start: position, end: position };
+}
+
+/** A page that begins with a block starts at the separator before it, which can be in the previous chapter. */
+export function skipBlockSeparator(text: string, offset: number): number {
+  return text[offset] === BLOCK_SEPARATOR ? offset + 1 : offset;
 }

@@ -77,3 +77,11 @@ test('an encoding picked from the previews changes the text of the book', async 
   await app.openBook();
   expect(await app.getVisibleText()).toBe('Привет');
 });
+
+test('a chapter that shares its file starts a page and names it', async ({ app }) => {
+  const chapters = Array.from({ length: 501 }, (_, index) => `Chapter ${index + 1}\n\nThe tide came in.`);
+  await app.importFiles([createTxt(chapters.join('\n\n'))]);
+  await app.openBook();
+  await app.turnPages(1);
+  await expect(app.getButton('Show or hide the toolbars')).toContainText('Chapter 2');
+});

@@ -41,6 +41,8 @@ export interface SectionView {
   showPage?(pageIndex: number, dragOffset: number): void;
   findPageIndex?(textOffset: number): number;
   getPageOffsets(pageIndex: number): OffsetRange;
+  /** Returns the reading position for a page that starts at `startOffset`. */
+  getReadingOffset?(startOffset: number): number;
   /** Returns the distance from the top of `element` to the line that contains `textOffset`. */
   getLineTop(textOffset: number): number;
   /** Returns the text between two distances from the top of `element`, or null when all of it is above. */

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { getTextAfter } from '@/books/search/excerpt';
-import { comparePositions, createCollapsedRange } from '@/books/text/positions';
+import { comparePositions, createCollapsedRange, skipBlockSeparator } from '@/books/text/positions';
 import type { TextPosition } from '@/books/text/types';
 import { createLocation } from '@/services/content/locations';
 import { loadSectionText } from '@/services/content/preparedFiles';
@@ -37,10 +37,10 @@ function getBookmarkPosition({ position, visibleRange }: LocationReport): TextPo
 }
 
 async function createBookmark(book: Book, position: TextPosition): Promise<void> {
-  const range = createCollapsedRange(position);
-  const excerpt = book.hasTextLayer
-    ? getTextAfter(await loadSectionText(book, position.sectionIndex), position.offset).trim()
-    : '';
+  const section = book.hasTextLayer ? await loadSectionText(book, position.sectionIndex) : null;
+  const offset = skipBlockSeparator(section?.text ?? '', position.offset);
+  const range = createCollapsedRange({ ...position, offset });
+  const excerpt = section ? getTextAfter(section, offset).trim() : '';
   await createAnnotation(
     {
       bookId: book.id,

@@ -1,5 +1,6 @@
 import type { OffsetRange } from '@/books/text/extractText';
 import { OBJECT_CHARACTER } from '@/books/text/types';
+import { skipBlockSeparator } from '@/books/text/positions';
 import { clampNumber } from '@/utils/numbers';
 
 import { resizeElement } from '../layout/stage';
@@ -93,6 +94,10 @@ export class ReflowableView extends FrameView implements SectionView {
 
   getPageOffsets(pageIndex: number): OffsetRange {
     return { start: this.getPageStartOffset(pageIndex), end: this.getPageStartOffset(pageIndex + 1) };
+  }
+
+  getReadingOffset(startOffset: number): number {
+    return skipBlockSeparator(this.sectionText.text, startOffset);
   }
 
   getLineTop(textOffset: number): number {

@@ -145,7 +145,8 @@ export class Paginator implements SectionNavigator {
     const { views, firstIndex, lastIndex, pageIndex } = page;
     const start = { sectionIndex: firstIndex, offset: getItemAt(views, 0).getPageOffsets(pageIndex).start };
     const lastView = getItemAt(views, views.length - 1);
-    if (cause === 'turn') this.position = start;
+    if (cause === 'turn')
+      this.position = { ...start, offset: views[0]?.getReadingOffset?.(start.offset) ?? start.offset };
     this.onLocationChange({
       position: this.position,
       visibleRange: {
