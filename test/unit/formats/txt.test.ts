@@ -129,3 +129,10 @@ test.each([
 test('derives the title from the file name', async () => {
   expect((await convertBook(createTxt(FRENCH, 'Le_moulin.txt'))).metadata.title).toBe('Le moulin');
 });
+
+test.each([
+  ['zh', `${SIMPLIFIED}她叫ユキ。`],
+  ['ja', 'その年の春は早く来て、私たちは毎日川を行く船を見ていた。'],
+])('detects %s in a text with kana', async (language, paragraph) => {
+  expect((await convertBook(createTxt(repeatParagraph(paragraph)))).metadata.language).toBe(language);
+});
