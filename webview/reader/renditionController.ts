@@ -50,11 +50,10 @@ export class RenditionController {
       if (this.rendition && this.sessionId === null && this.contentKey === contentKey) {
         await this.updateLayout(this.rendition);
       } else {
-        // The file reads of the new book run while the old one is disposed.
-        const source = openSource();
-        this.disposeRendition();
+        // Disposing the old book any earlier would cost the layout and paint of an empty page.
+        const source = await openSource().finally(() => this.disposeRendition());
         const layout = createLayout(settings);
-        this.rendition = new Rendition(await source, layout, position, {
+        this.rendition = new Rendition(source, layout, position, {
           onLocationChange: (report) => this.reportLocation(report),
           onRetry: () => this.startCommand((rendition) => rendition.reloadFailedSections()),
         });

@@ -18,7 +18,6 @@ export function ReaderControls() {
   const { isDark } = useTheme();
   const status = useReaderSession(({ session }) => session?.status);
   const hasPainted = useReaderSession(({ session }) => session?.hasPainted);
-  const isSlowToOpen = useReaderSession(({ session }) => session?.isSlowToOpen);
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   const hasOpenOverlay = useHasOpenOverlay();
   useScreenPrefs();
@@ -32,7 +31,7 @@ export function ReaderControls() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {status === 'loading' && isSlowToOpen && <ReaderLoading />}
+      {status === 'loading' && <ReaderLoading />}
       {status === 'failed' && <ReaderFailure />}
       {status === 'ready' && areBarsVisible && <TopBar />}
       <ReaderPanelHost />

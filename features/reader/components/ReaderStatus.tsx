@@ -13,6 +13,9 @@ import { TopBar } from './TopBar';
 export function ReaderLoading() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isSlowToOpen = useReaderSession(({ session }) => session?.isSlowToOpen);
+  // The page may still show the preloaded book.
+  if (!isSlowToOpen) return <View className="absolute inset-0 bg-background" />;
   return (
     <View className="absolute inset-0 items-center justify-center gap-3 bg-background">
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />

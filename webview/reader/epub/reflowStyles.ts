@@ -58,6 +58,7 @@ html {
   columns: ${columns.count === 1 ? '100vmax auto' : `auto ${columns.count}`} !important;
   column-gap: ${columns.gap}px !important;
   column-fill: auto !important;
+  will-change: scroll-position;
 }`;
 }
 
