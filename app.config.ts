@@ -58,7 +58,7 @@ const config: ExpoConfig = {
   name: 'Leafkeep',
   slug: 'leafkeep',
   scheme: 'leafkeep',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -66,7 +66,7 @@ const config: ExpoConfig = {
   locales: NATIVE_LOCALES,
   ios: {
     bundleIdentifier: 'app.leafkeep.reader',
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     infoPlist: {
       CFBundleDocumentTypes: DOCUMENT_TYPES.map(({ name, identifier }) => ({
@@ -98,7 +98,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.leafkeep.reader',
-    versionCode: 1,
+    versionCode: 2,
     intentFilters: [
       {
         action: 'VIEW',
