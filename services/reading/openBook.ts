@@ -11,8 +11,11 @@ import { useIsReaderFocused } from './readerFocus';
 import { activateBookPrefs } from './readingPrefs';
 import { updateSession, useReaderSession } from './session';
 
-/** A book that takes longer gets a progress indicator, and the Reader route, which the Back action needs. */
-const SLOW_OPEN_THRESHOLD_MS = 400;
+/**
+ * A book that takes longer gets a progress indicator, and the Reader route, which the Back action needs.
+ * Rendering them delays the page, so each value exceeds an ordinary opening on a slow phone.
+ */
+const SLOW_OPEN_THRESHOLDS_MS = { epub: 400, pdf: 1000 };
 
 let nextSessionId = 0;
 
@@ -25,7 +28,7 @@ function showReaderWhenReady(sessionId: number, book: Book): void {
   const timeout = setTimeout(() => {
     updateSession(sessionId, { isSlowToOpen: true });
     navigateToReader();
-  }, SLOW_OPEN_THRESHOLD_MS);
+  }, SLOW_OPEN_THRESHOLDS_MS[book.format]);
 
   function navigateToReader(): void {
     if (!hasNavigated) navigation.navigate('Reader', undefined, { pop: true });

@@ -5,6 +5,11 @@ import { readTextContent } from '@/books/pdf/pdfText';
 import type { TextRun } from '@/books/text/textBuilder';
 import { getItemAt } from '@/utils/arrays';
 
+/** The canvas that pdf.js measures text on keeps every shaped string, and replacing it is slow. */
+const PAGES_PER_CLEANUP = 20;
+
+let renderedPageCount = 0;
+
 export interface PositionedRun extends TextRun<Node> {
   /** The top of the line, as a fraction of the page height. */
   readonly top: number;
@@ -23,8 +28,8 @@ export async function renderTextLayer(page: PDFPageProxy, scale: number): Promis
   const viewport = page.getViewport({ scale });
   const textLayer = new TextLayer({ textContentSource: textContent, container: element, viewport });
   await textLayer.render();
-  // The shared canvas that measures the text keeps the shaping result of every string.
-  TextLayer.cleanup();
+  renderedPageCount++;
+  if (renderedPageCount % PAGES_PER_CLEANUP === 0) TextLayer.cleanup();
 
   const items = textContent.items.filter((item) => 'str' in item);
   const { text, runs } = buildPageText(items);
