@@ -18,12 +18,23 @@ export interface PositionedRun extends TextRun<Node> {
 export interface PageTextLayer {
   readonly element: HTMLElement;
   readonly runs: readonly PositionedRun[];
-  readonly textLength: number;
 }
 
-/** Creates the transparent text that selection, marks and screen readers use. It scales with `--scale-factor`. */
-export async function renderTextLayer(page: PDFPageProxy, scale: number): Promise<PageTextLayer> {
+export async function readPageText(page: PDFPageProxy) {
   const textContent = await readTextContent(page);
+  const items = textContent.items.filter((item) => 'str' in item);
+  const { text, runs } = buildPageText(items);
+  return { textContent, items, runs, textLength: text.length };
+}
+
+export type PageText = Awaited<ReturnType<typeof readPageText>>;
+
+/** Creates the transparent text that selection, marks and screen readers use. It scales with `--scale-factor`. */
+export async function renderTextLayer(
+  page: PDFPageProxy,
+  { textContent, items, runs }: PageText,
+  scale: number,
+): Promise<PageTextLayer> {
   const element = Object.assign(document.createElement('div'), { className: 'pdf-text' });
   const viewport = page.getViewport({ scale });
   const textLayer = new TextLayer({ textContentSource: textContent, container: element, viewport });
@@ -31,13 +42,11 @@ export async function renderTextLayer(page: PDFPageProxy, scale: number): Promis
   renderedPageCount++;
   if (renderedPageCount % PAGES_PER_CLEANUP === 0) TextLayer.cleanup();
 
-  const items = textContent.items.filter((item) => 'str' in item);
-  const { text, runs } = buildPageText(items);
   const positionedRuns = runs.flatMap((run) => {
     const source = textLayer.textDivs[run.source]?.firstChild;
     const { transform, height } = getItemAt(items, run.source);
     const [, baseline] = viewport.convertToViewportPoint(transform[4], transform[5]);
     return source ? { ...run, source, top: (baseline - height * scale) / viewport.height } : [];
   });
-  return { element, runs: positionedRuns, textLength: text.length };
+  return { element, runs: positionedRuns };
 }

@@ -4,6 +4,7 @@ import type { OffsetRange } from '@/books/text/extractText';
 import { findFloorIndex } from '@/utils/arrays';
 import { logError } from '@/utils/logging';
 
+import { waitForPaint } from '../layout/animation';
 import { findWholePageOffsets, fitPage } from '../layout/fixedPages';
 import { createSectionElement, resizeElement } from '../layout/stage';
 import {
@@ -16,7 +17,7 @@ import type { SectionView, Size, ViewLayout } from '../types';
 import { PageColors } from './pageColors';
 import { PageImage } from './pageImage';
 import { createLinkElements } from './pageLinks';
-import { renderTextLayer, type PositionedRun } from './pageTextLayer';
+import { readPageText, renderTextLayer, type PageText, type PositionedRun } from './pageTextLayer';
 
 /** Lines of adjacent columns within this fraction of the page height count as level with each other. */
 const LEVEL_TOLERANCE = 0.03;
@@ -28,7 +29,8 @@ export class PdfPageView implements SectionView {
   private readonly image: PageImage;
   private readonly colors: PageColors;
   private runs: readonly PositionedRun[] = [];
-  private textLength = 0;
+  private pageText: PageText | undefined;
+  private textLayerCreation: Promise<RenderedSection> | undefined;
   private renderedSection: RenderedSection | undefined;
 
   constructor(
@@ -50,10 +52,17 @@ export class PdfPageView implements SectionView {
     this.element.style.setProperty('--scale-factor', String(scale));
 
     const rendering = this.image.renderAtScale(scale);
-    if (this.renderedSection) rendering.catch((error: unknown) => logError('renderAtScale', error));
-    else [this.renderedSection] = await Promise.all([this.addTextAndLinks(scale), rendering]);
-    this.element.dataset.recolor = await this.colors.selectMode(layout.settings, this.textLength);
-    publishSection(this.renderedSection);
+    if (this.pageText) rendering.catch((error: unknown) => logError('renderAtScale', error));
+    else [this.pageText] = await Promise.all([readPageText(this.page), rendering]);
+    const { pageText } = this;
+    this.element.dataset.recolor = await this.colors.selectMode(layout.settings, pageText.textLength);
+
+    // Scrolling to a position needs the lines of the text layer. A page that fits the screen paints first.
+    if (layout.settings.layout === 'vertical' || layout.settings.zoom > 100)
+      return this.publishTextLayer(pageText, scale);
+    waitForPaint()
+      .then(() => this.publishTextLayer(pageText, scale))
+      .catch((error: unknown) => logError('publishTextLayer', error));
   }
 
   showPage(): void {
@@ -61,7 +70,7 @@ export class PdfPageView implements SectionView {
   }
 
   getPageOffsets(): OffsetRange {
-    return { start: 0, end: this.textLength };
+    return { start: 0, end: this.pageText?.textLength ?? 0 };
   }
 
   getLineTop(textOffset: number): number {
@@ -86,12 +95,18 @@ export class PdfPageView implements SectionView {
     this.page.cleanup();
   }
 
-  private async addTextAndLinks(scale: number): Promise<RenderedSection> {
-    const { element, runs, textLength } = await renderTextLayer(this.page, scale);
+  private async publishTextLayer(pageText: PageText, scale: number): Promise<void> {
+    if (!this.element.isConnected) return;
+    this.textLayerCreation ??= this.addTextAndLinks(pageText, scale);
+    this.renderedSection = await this.textLayerCreation;
+    if (this.element.isConnected) publishSection(this.renderedSection);
+  }
+
+  private async addTextAndLinks(pageText: PageText, scale: number): Promise<RenderedSection> {
+    const { element, runs } = await renderTextLayer(this.page, pageText, scale);
     const markContainer = createMarkContainer(document);
     this.element.append(markContainer, element);
     this.runs = runs;
-    this.textLength = textLength;
     // Closing the book rejects this request. A page is also readable without its links.
     createLinkElements(this.pdf, this.page).then(
       (links) => this.element.append(...links),
