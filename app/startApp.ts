@@ -1,3 +1,4 @@
+import '@/utils/configureZod';
 import './global.css';
 
 import { registerRootComponent } from 'expo';

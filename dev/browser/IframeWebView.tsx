@@ -28,7 +28,7 @@ export function IframeWebView({ ref, uri, accessibilityLabel, onMessage, onTermi
     contentWindow.ReactNativeWebView = {
       postMessage(message) {
         assertValidMessage(message);
-        void scheduler.postTask(() => onMessage(message), { priority: 'user-blocking' });
+        queueMicrotask(() => onMessage(message));
       },
     };
   }

@@ -11,7 +11,7 @@ import { ReaderRoute } from './screens/ReaderRoute';
 import { readerMenuActions } from './services/menuActions';
 import { startPaceTracker } from './services/paceTracker';
 import { startMarkController } from './services/markController';
-import { preloadLastBook } from './services/preloadLastBook';
+import { preloadLastBook } from './services/preloading';
 import { startSurfaceController } from './services/surfaceController';
 
 export { useReadingTheme } from './hooks/useReadingTheme';

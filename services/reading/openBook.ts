@@ -13,9 +13,10 @@ import { updateSession, useReaderSession } from './session';
 
 /**
  * A book that takes longer gets a progress indicator, and the Reader route, which the Back action needs.
- * Rendering them delays the page, so each value exceeds an ordinary opening on a slow phone.
+ * Rendering them delays the page, so each value exceeds an ordinary opening on a slow phone. The route also
+ * makes the reader visible, in case a transparent WebView withholds the animation frames that pdf.js needs.
  */
-const SLOW_OPEN_THRESHOLDS_MS = { epub: 400, pdf: 1000 };
+const SLOW_OPEN_THRESHOLDS_MS = { epub: 400, pdf: 700 };
 
 let nextSessionId = 0;
 
@@ -75,7 +76,5 @@ export function openBook(book: Book, targetPosition?: TextPosition): void {
       progress: book.progress,
     },
   });
-  // pdf.js draws in animation frames, which a transparent WebView may not receive.
-  if (book.format === 'pdf') useIsReaderFocused.setState(true);
   showReaderWhenReady(id, book);
 }

@@ -37,6 +37,10 @@ describe('a PDF with text', () => {
     expect(nativeView.props.initialPageIndex).toBe(INITIAL_PAGE_INDEX);
   });
 
+  test('is prefetched by pdf.js at its saved page', () => {
+    expect(webPage.prefetchBook.mock.lastCall[0].position.sectionIndex).toBe(INITIAL_PAGE_INDEX);
+  });
+
   test('is turned by pdf.js once that has painted', async () => {
     await loadNativeView();
     await paintWebPage();
@@ -107,6 +111,7 @@ describe('a scan', () => {
   });
 
   test('is not loaded by pdf.js', () => {
+    expect(webPage.prefetchBook).not.toHaveBeenCalled();
     expect(webPage.openBook).not.toHaveBeenCalled();
   });
 

@@ -31,8 +31,9 @@ function leaveReader() {
   return runAction(() => useIsReaderFocused.setState(false));
 }
 
-function pressButton(name) {
-  return runAction(() => fireEvent.press(screen.getByRole('button', { name })));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await runAction(() => fireEvent.press(button));
 }
 
 describe('with a screen reader', () => {

@@ -5,20 +5,21 @@ import { FramePool } from './epub/framePool';
 import { listenForInput } from './input/gestures';
 import { InputController } from './input/inputController';
 import { createMarkHandlers } from './marks/markHandlers';
-import type { OpenBookParams, readerMethods } from './protocol';
+import type { readerMethods, SourceParams } from './protocol';
 import { openReflowSource } from './reflow/reflowSource';
 import { RenditionController } from './renditionController';
+import { SourceLoader } from './sourceLoader';
 import { setSentenceLoader } from './translation/sectionTranslation';
 import type { ReaderHost, SectionSource } from './types';
 
 export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof readerMethods> {
-  const controller = new RenditionController(host);
+  const controller = new RenditionController(host, new SourceLoader(openSource));
   const inputController = new InputController(controller, host);
   const framePool = new FramePool((frameDocument) => listenForInput(frameDocument, inputController));
   listenForInput(document, inputController);
   setSentenceLoader(host.loadTranslatedSentences);
 
-  async function openSource(params: OpenBookParams): Promise<SectionSource> {
+  async function openSource(params: SourceParams): Promise<SectionSource> {
     if (params.format === 'epub') return openEpubSource(params, framePool, host);
     const openPageSource = async () => (await import('./pdf/pdfSource')).openPdfSource(params, host);
     return params.reflow ? openReflowSource(params, framePool, host, openPageSource) : openPageSource();
@@ -26,7 +27,8 @@ export function createReaderHandlers(host: ReaderHost): RpcHandlers<typeof reade
 
   return {
     ...createMarkHandlers(host),
-    openBook: (params) => controller.openBook(params, () => openSource(params)),
+    prefetchBook: (params) => controller.prefetchBook(params),
+    openBook: (params) => controller.openBook(params),
     closeBook: () => controller.closeBook(),
     applySettings: (settings) => controller.applySettings(settings),
     setFontSizePreload: (isEnabled) => controller.rendition?.setFontSizePreload(isEnabled),

@@ -1,4 +1,4 @@
-import '@/webview/shared/configureZod';
+import '@/utils/configureZod';
 
 import { connectToHost } from '@/webview/shared/bridge';
 

@@ -51,6 +51,8 @@ const openBookParamsSchema = z.object({
   settings: displaySettingsSchema,
 });
 
+const sourceParamsSchema = openBookParamsSchema.omit({ sessionId: true, settings: true });
+
 const locationReportSchema = z.object({
   /** The reading position. A `restore` or `layout` report repeats the previous one. */
   position: textPositionSchema,
@@ -110,6 +112,7 @@ export type Bounds = SelectionReport['bounds'];
 export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
 export type TranslationDisplay = z.infer<typeof translationDisplaySchema>;
 export type TranslatedSentence = z.infer<typeof translatedSentenceSchema>;
+export type SourceParams = z.infer<typeof sourceParamsSchema>;
 export type OpenBookParams = z.infer<typeof openBookParamsSchema>;
 export type LocationReport = z.infer<typeof locationReportSchema>;
 export type AutoScroll = z.infer<typeof autoScrollSchema>;
@@ -119,6 +122,8 @@ export type TurnStep = z.infer<typeof turnStepSchema>;
 
 /** Calls from the app to the reader page. Each resolves once its result is displayed. */
 export const readerMethods = {
+  /** Starts the file reads of the `openBook` call that follows. `position` is only a hint. */
+  prefetchBook: { params: sourceParamsSchema, result: z.void() },
   openBook: { params: openBookParamsSchema, result: z.void() },
   setMarks: { params: markBatchSchema, result: z.void() },
   clearSelection: { params: z.void(), result: z.void() },

@@ -3,8 +3,9 @@ import pLimit from 'p-limit';
 import { logError } from '@/utils/logging';
 
 import { Rendition } from './layout/rendition';
-import type { DisplaySettings, LocationReport, OpenBookParams } from './protocol';
-import type { ReaderHost, SectionSource, ViewLayout } from './types';
+import type { DisplaySettings, LocationReport, OpenBookParams, SourceParams } from './protocol';
+import { getContentKey, type SourceLoader } from './sourceLoader';
+import type { ReaderHost, ViewLayout } from './types';
 
 type Command = (rendition: Rendition) => Promise<void> | undefined;
 
@@ -24,7 +25,10 @@ export class RenditionController {
   private sessionId: number | null = null;
   private contentKey = '';
 
-  constructor(private readonly host: ReaderHost) {
+  constructor(
+    private readonly host: ReaderHost,
+    private readonly sourceLoader: SourceLoader,
+  ) {
     addEventListener('resize', () => this.startCommand((rendition) => this.updateLayout(rendition)));
   }
 
@@ -42,16 +46,21 @@ export class RenditionController {
     this.runCommand(command).catch((error: unknown) => logError('Reader command', error));
   }
 
-  openBook(params: OpenBookParams, openSource: () => Promise<SectionSource>): Promise<void> {
-    const { sessionId, position, settings, ...content } = params;
-    const contentKey = JSON.stringify(content);
+  prefetchBook(params: SourceParams): Promise<void> {
+    return this.enqueueTask(() => {
+      if (!this.isPreloaded(params)) this.sourceLoader.prefetchSource(params);
+    });
+  }
+
+  openBook(params: OpenBookParams): Promise<void> {
+    const { sessionId, position, settings } = params;
     this.latestSettings = settings;
     return this.enqueueTask(async () => {
-      if (this.rendition && this.sessionId === null && this.contentKey === contentKey) {
+      if (this.rendition && this.isPreloaded(params)) {
         await this.updateLayout(this.rendition);
       } else {
         // Disposing the old book any earlier would cost the layout and paint of an empty page.
-        const source = await openSource().finally(() => this.disposeRendition());
+        const source = await this.sourceLoader.loadSource(params).finally(() => this.disposeRendition());
         const layout = createLayout(settings);
         this.rendition = new Rendition(source, layout, position, {
           onLocationChange: (report) => this.reportLocation(report),
@@ -59,7 +68,7 @@ export class RenditionController {
         });
       }
       this.sessionId = sessionId;
-      this.contentKey = contentKey;
+      this.contentKey = getContentKey(params);
       await this.rendition.goToPosition(position, 'restore');
     });
   }
@@ -87,11 +96,16 @@ export class RenditionController {
     if (JSON.stringify(layout) !== JSON.stringify(currentLayout)) await rendition.applyLayout(layout);
   }
 
+  private isPreloaded(params: SourceParams): boolean {
+    return this.rendition !== null && this.sessionId === null && this.contentKey === getContentKey(params);
+  }
+
   private reportLocation(report: LocationReport): void {
     if (this.sessionId !== null) void this.host.reportLocation({ sessionId: this.sessionId, report });
   }
 
   private disposeRendition(): void {
+    this.sourceLoader.disposePrefetchedSource();
     this.rendition?.disposeRendition();
     this.rendition = null;
   }

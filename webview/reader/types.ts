@@ -61,6 +61,8 @@ export interface SectionSource {
   readonly direction: 'ltr' | 'rtl';
   getSectionShape(sectionIndex: number): SectionShape;
   /** Returns a hidden view that has not been laid out. */
+  /** Reads what `createView` needs, without changing the DOM. Never rejects. */
+  prefetchSection?(sectionIndex: number): Promise<void>;
   createView(sectionIndex: number): Promise<SectionView>;
   disposeSource(): void;
 }

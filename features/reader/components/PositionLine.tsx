@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text, type TextProps } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
+import { useReaderSession } from '@/services/reading/session';
 
 import { usePositionLabels } from '../hooks/usePositionLabels';
 import { useTimeLeftLabel } from '../hooks/useTimeLeftLabel';
@@ -45,6 +46,7 @@ function PositionLabels({ showsChapter }: { showsChapter: boolean }) {
 export function PositionLine() {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
+  const hasPainted = useReaderSession(({ session }) => session?.hasPainted);
   const returnPosition = useReturnPosition();
   // The bottom bar covers this line and has its own chip.
   const showsReturnChip = returnPosition !== null && !areBarsVisible;
@@ -52,7 +54,7 @@ export function PositionLine() {
     <View className="h-11 flex-row justify-between px-3">
       {isScreenReaderEnabled && <PageTurnButton step={-1} />}
       {showsReturnChip && <ReturnChip position={returnPosition} />}
-      <PositionLabels showsChapter={!showsReturnChip} />
+      {hasPainted && <PositionLabels showsChapter={!showsReturnChip} />}
       {isScreenReaderEnabled && <PageTurnButton step={1} />}
     </View>
   );

@@ -11,7 +11,6 @@ import { useVolumeKeyPaging } from '../hooks/useVolumeKeyPaging';
 import { readerPage } from '../services/webSurface';
 import { useReaderState } from '../store';
 import { ReaderPanelHost } from './ReaderPanelHost';
-import { ReaderFailure, ReaderLoading } from './ReaderStatus';
 import { TopBar } from './TopBar';
 
 export function ReaderControls() {
@@ -31,8 +30,6 @@ export function ReaderControls() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {status === 'loading' && <ReaderLoading />}
-      {status === 'failed' && <ReaderFailure />}
       {status === 'ready' && areBarsVisible && <TopBar />}
       <ReaderPanelHost />
     </>

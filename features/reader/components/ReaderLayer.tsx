@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import { ContributedViews } from './Contributions';
 import { NativePdfSurface } from './NativePdfSurface';
 import { PositionLine } from './PositionLine';
 import { ReaderControls } from './ReaderControls';
+import { ReaderFailure, ReaderLoading } from './ReaderStatus';
 
 const MIN_TOP_MARGIN = 16;
 
@@ -25,7 +27,10 @@ export function ReaderLayer() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsReaderFocused();
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
-  const isBookDisplayed = useReaderSession(({ session }) => session?.status === 'ready') && isFocused;
+  // The render that reveals the first page does not also mount the controls.
+  const showsControls = useDeferredValue(isFocused) && isFocused;
+  const status = useReaderSession(({ session }) => session?.status);
+  const isBookDisplayed = isFocused && status === 'ready';
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
@@ -35,6 +40,7 @@ export function ReaderLayer() {
       testID="reader"
       theme={interfaceTheme}
       aria-hidden={!isFocused}
+      aria-busy={status === 'loading'}
       collapsable={false}
       className="absolute inset-0 bg-background"
       style={!isFocused && layerStyles.hidden}
@@ -59,7 +65,9 @@ export function ReaderLayer() {
       >
         {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
-      {isFocused && <ReaderControls />}
+      {isFocused && status === 'loading' && <ReaderLoading />}
+      {isFocused && status === 'failed' && <ReaderFailure />}
+      {showsControls && <ReaderControls />}
     </ThemedView>
   );
 }

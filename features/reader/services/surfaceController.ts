@@ -10,6 +10,7 @@ import { logError } from '@/utils/logging';
 
 import { updateReaderState, useReaderState } from '../store';
 import { nativeSurface } from './nativeSurface';
+import { prefetchBook } from './preloading';
 import { selectRenderer } from './selectRenderer';
 import {
   describeBook,
@@ -77,7 +78,8 @@ function synchronizeSurfaces(): void {
     currentState = createSurfaceState(session?.id ?? null);
     setActiveSurface(null);
     updateReaderState({ renderer: 'web', areBarsVisible: false });
-    if (!session) closeInPage();
+    if (session) prefetchBook(session.book).catch((error: unknown) => logError('prefetchBook', error));
+    else closeInPage();
   }
   const { displaySettings, renderer: previousRenderer } = useReaderState.getState();
   if (!session?.manifest || session.status === 'failed' || !displaySettings) return;

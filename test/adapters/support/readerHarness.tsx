@@ -89,6 +89,7 @@ export async function openPdf({ hasTextLayer, direction = 'ltr' }) {
     filePath: 'books/book.pdf',
     fileSize: 1,
     language: null,
+    location: String(INITIAL_PAGE_INDEX + 1),
     hasTextLayer,
   };
   const session = {

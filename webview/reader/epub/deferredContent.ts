@@ -7,8 +7,10 @@ export const DEFERRED_ATTRIBUTE = 'data-reader-deferred';
 
 /** In these containers, the layout of a child does not depend on the children after it. */
 const FLOW_CONTAINER_SELECTOR = 'body, main, article, section, div, blockquote';
-/** Enough for the page of the position, wherever on it that is, and the page that a swipe exposes. */
-const LOOKAHEAD_PAGE_COUNT = 2;
+/** The page of the position, wherever on it that is, and a margin for the error of the estimate. */
+const LOOKAHEAD_PAGE_COUNT = 1.3;
+/** The size of an image is unknown until it is loaded. In a picture book, the second is on the next page. */
+const LOOKAHEAD_IMAGE_COUNT = 2;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.55;
 
 function estimatePageLength({ size, settings: { fontSize, lineSpacing } }: ViewLayout): number {
@@ -22,12 +24,11 @@ function isBlockImage({ source }: TextRun<Node>): boolean {
 
 /** Returns the index of the last run within the lookahead from `textOffset`, or -1 when it reaches the end. */
 function findLastRunIndex(runs: readonly TextRun<Node>[], textOffset: number, layout: ViewLayout): number {
-  const pageLength = estimatePageLength(layout);
-  let pageCount = 0;
+  const endOffset = textOffset + estimatePageLength(layout) * LOOKAHEAD_PAGE_COUNT;
+  let imageCount = 0;
   return runs.findIndex((run) => {
-    const length = Math.min(run.textOffset + run.length - textOffset, run.length);
-    if (length > 0) pageCount += isBlockImage(run) ? 1 : length / pageLength;
-    return pageCount >= LOOKAHEAD_PAGE_COUNT;
+    if (run.textOffset >= textOffset && isBlockImage(run)) imageCount++;
+    return imageCount === LOOKAHEAD_IMAGE_COUNT || run.textOffset + run.length >= endOffset;
   });
 }
 

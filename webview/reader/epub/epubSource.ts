@@ -1,8 +1,8 @@
 import type { EpubManifest, EpubSection } from '@/books/manifest';
 import { getItemAt } from '@/utils/arrays';
 
-import type { OpenBookParams } from '../protocol';
-import { readManifest } from '../readManifest';
+import type { SourceParams } from '../protocol';
+import { readManifest } from '../preparedFiles';
 import type { ReaderHost, SectionSource } from '../types';
 import { FixedLayoutView } from './fixedLayoutView';
 import type { FramePool } from './framePool';
@@ -18,12 +18,12 @@ function getAspectRatio({ viewport }: EpubSection): number {
 }
 
 export async function openEpubSource(
-  { bookId, position }: OpenBookParams,
+  { bookId, position }: SourceParams,
   pool: FramePool,
   host: ReaderHost,
 ): Promise<SectionSource> {
   const loader = new SectionLoader(bookId);
-  loader.prefetchSection(position.sectionIndex);
+  void loader.prefetchSection(position.sectionIndex);
   const manifest = await readManifest<EpubManifest>(bookId);
   const fixedSections = manifest.sections.filter(({ isFixedLayout }) => isFixedLayout);
   const doublePageRatio = Math.max(Math.min(...fixedSections.map(getAspectRatio)) * DOUBLE_PAGE_FACTOR, 1);
@@ -47,6 +47,7 @@ export async function openEpubSource(
       const canPair = manifest.allowsSpreads && aspectRatio < doublePageRatio;
       return { type: 'fixed', aspectRatio, pageSpread: canPair ? section.pageSpread : 'center' };
     },
+    prefetchSection: (sectionIndex) => loader.prefetchSection(sectionIndex),
     async createView(sectionIndex) {
       const { isFixedLayout, viewport, spineIndex } = getItemAt(manifest.sections, sectionIndex);
       const section = {

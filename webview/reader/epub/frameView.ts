@@ -69,11 +69,7 @@ export abstract class FrameView {
   /** Loads every image that takes part in the layout. */
   protected async loadImages(): Promise<void> {
     const images = [...this.frame.document.images].filter((image) => !isDeferred(image));
-    await Promise.all(
-      images.map(async (image) => {
-        await this.section.loadImageSource?.(image);
-        await waitForImage(image);
-      }),
-    );
+    await this.section.loadImageSources?.(images);
+    await Promise.all(images.map(waitForImage));
   }
 }

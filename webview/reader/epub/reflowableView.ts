@@ -83,12 +83,12 @@ export class ReflowableView extends FrameView implements SectionView {
     this.frame.document.addEventListener('scroll', this.handleScroll);
   }
 
-  findPageIndex(textOffset: number): number {
+  findPageIndex(textOffset: number, scrollDistance = this.getScrollDistance()): number {
     if (textOffset === 0) return 0;
     const rect = findCharacterRect(this.sectionText.runs, textOffset, this.deferredContent.runCount);
     if (!rect) return this.pageCount - 1;
     const distances = { ltr: rect.left, rtl: this.pageStride - rect.right, vertical: rect.top + 1 };
-    const distance = distances[this.columnFlow] + this.getScrollDistance();
+    const distance = distances[this.columnFlow] + scrollDistance;
     return clampNumber(Math.floor(distance / this.pageStride), 0, this.pageCount - 1);
   }
 
@@ -146,12 +146,13 @@ export class ReflowableView extends FrameView implements SectionView {
     if (pageIndex <= 0) return 0;
     if (pageIndex >= this.pageCount) return length;
     const offsets = this.pageStartOffsets;
+    const scrollDistance = this.getScrollDistance();
     const startOffset =
       offsets.get(pageIndex) ??
       findFirstOffset(
         offsets.get(pageIndex - 1) ?? 0,
         offsets.get(pageIndex + 1) ?? length,
-        (offset) => this.findPageIndex(offset) >= pageIndex,
+        (offset) => this.findPageIndex(offset, scrollDistance) >= pageIndex,
       );
     offsets.set(pageIndex, startOffset);
     return startOffset;
@@ -195,7 +196,10 @@ export class ReflowableView extends FrameView implements SectionView {
     const previousFlow = this.columnFlow;
     if (writingMode.startsWith('vertical')) this.columnFlow = 'vertical';
     else this.columnFlow = direction === 'rtl' ? 'rtl' : 'ltr';
-    Object.assign(frameDocument.documentElement.style, { writingMode, direction });
+    // Assigning equal values would cost another style calculation.
+    const rootStyle = frameWindow.getComputedStyle(frameDocument.documentElement);
+    if (rootStyle.writingMode !== writingMode || rootStyle.direction !== direction)
+      Object.assign(frameDocument.documentElement.style, { writingMode, direction });
     if (this.columnFlow !== previousFlow) this.updateStyles(layout);
   }
 

@@ -1,5 +1,6 @@
 import type { FontObfuscation } from '@/books/epub/encryption';
 import { RESOURCE_URL_PATTERN, type ResourceReference } from '@/books/epub/preparedContent';
+import { getItemAt } from '@/utils/arrays';
 import { createSingleFlight } from '@/utils/singleFlight';
 import { readStoredFile } from '@/webview/shared/files';
 
@@ -33,7 +34,7 @@ export class ResourceLoader {
     return text.replace(RESOURCE_URL_PATTERN, (_, id: string) => this.blobUrls.get(Number(id)) ?? '');
   }
 
-  /** Resolves every URL below `root`, except that each `<img>` is left for `loadImageSource`. */
+  /** Resolves every URL below `root`, except that each `<img>` is left for `loadImageSources`. */
   async resolveElementUrls(root: Element): Promise<void> {
     if (this.resources.length === 0) return;
     for (const image of root.querySelectorAll('img[src]')) {
@@ -52,9 +53,13 @@ export class ResourceLoader {
     );
   }
 
-  async loadImageSource(image: HTMLImageElement): Promise<void> {
-    const placeholder = this.imagePlaceholders.get(image);
-    if (placeholder && !image.hasAttribute('src')) image.src = await this.resolveUrls(placeholder);
+  /** Sets the sources together, because each separate change costs a layout and a frame. */
+  async loadImageSources(images: readonly HTMLImageElement[]): Promise<void> {
+    const blankImages = images.filter((image) => !image.hasAttribute('src'));
+    const urls = await Promise.all(
+      blankImages.map((image) => this.resolveUrls(this.imagePlaceholders.get(image) ?? '')),
+    );
+    blankImages.forEach((image, index) => image.setAttribute('src', getItemAt(urls, index)));
   }
 
   revokeUrls(): void {

@@ -6,9 +6,9 @@ import {
 } from '@/books/epub/preparedContent';
 import { getBookPaths } from '@/books/storageLayout';
 import { containsLetter } from '@/books/text/characters';
-import { readStoredFile } from '@/webview/shared/files';
 
 import { setElementTarget } from '../input/targets';
+import { readPreparedFile } from '../preparedFiles';
 import { ResourceLoader } from './resourceLoader';
 
 export interface LoadedSection {
@@ -19,8 +19,8 @@ export interface LoadedSection {
   readonly bookLanguage?: string | null;
   /** False or absent when the next section continues the same text. */
   readonly endsChapter?: boolean;
-  /** Reads the file of `image` and sets its `src`, which every `<img>` of `root` lacks at first. */
-  loadImageSource?(image: HTMLImageElement): Promise<void>;
+  /** Reads the files of `images` and sets their `src`, which every `<img>` of `root` lacks at first. */
+  loadImageSources?(images: readonly HTMLImageElement[]): Promise<void>;
   releaseResources(): void;
 }
 
@@ -29,24 +29,24 @@ export class SectionLoader {
   private readonly paths;
   private readonly stylesheets = new Map<number, Promise<string>>();
   private readonly stylesheetResources: ResourceLoader[] = [];
-  private readonly prefetchedFiles = new Map<number, Promise<string | null>>();
+  private readonly prefetchedFiles = new Map<number, Promise<SectionFile | null>>();
 
   constructor(bookId: string) {
     this.paths = getBookPaths(bookId);
   }
 
-  /** Starts to read a section file. A failure is left for `loadSection` to report. */
-  prefetchSection(sectionIndex: number): void {
-    this.prefetchedFiles.set(
-      sectionIndex,
-      this.readSectionFile(sectionIndex).catch(() => null),
-    );
+  /** Reads a section file ahead of `loadSection`, which reports a failure. */
+  async prefetchSection(sectionIndex: number): Promise<void> {
+    const file =
+      this.prefetchedFiles.get(sectionIndex) ?? this.readSectionFile(sectionIndex).catch(() => null);
+    this.prefetchedFiles.set(sectionIndex, file);
+    await file;
   }
 
   async loadSection(sectionIndex: number): Promise<LoadedSection> {
-    const json = (await this.prefetchedFiles.get(sectionIndex)) ?? (await this.readSectionFile(sectionIndex));
+    const section =
+      (await this.prefetchedFiles.get(sectionIndex)) ?? (await this.readSectionFile(sectionIndex));
     this.prefetchedFiles.delete(sectionIndex);
-    const section: SectionFile = JSON.parse(json);
     const sectionDocument = new DOMParser().parseFromString(section.markup, 'application/xhtml+xml');
     const root = sectionDocument.documentElement;
     // A tap on the cover shows the bars, as on any other first page.
@@ -73,7 +73,7 @@ export class SectionLoader {
     return {
       sectionIndex,
       root,
-      loadImageSource: (image) => resources.loadImageSource(image),
+      loadImageSources: (images) => resources.loadImageSources(images),
       releaseResources: () => resources.revokeUrls(),
     };
   }
@@ -82,8 +82,8 @@ export class SectionLoader {
     for (const resources of this.stylesheetResources) resources.revokeUrls();
   }
 
-  private readSectionFile(sectionIndex: number): Promise<string> {
-    return readStoredFile(this.paths.getSection(sectionIndex), 'text');
+  private readSectionFile(sectionIndex: number): Promise<SectionFile> {
+    return readPreparedFile(this.paths.getSection(sectionIndex));
   }
 
   private registerImages(sectionDocument: Document, resources: readonly ResourceReference[]): void {
@@ -104,8 +104,8 @@ export class SectionLoader {
   }
 
   private async readStylesheet(resourceId: number, embeddedCopy?: PreparedStylesheet): Promise<string> {
-    const { css, resources }: PreparedStylesheet =
-      embeddedCopy ?? JSON.parse(await readStoredFile(this.paths.getStylesheet(resourceId), 'text'));
+    const { css, resources } =
+      embeddedCopy ?? (await readPreparedFile<PreparedStylesheet>(this.paths.getStylesheet(resourceId)));
     const stylesheetResources = new ResourceLoader(this.paths.archiveDirectory, resources);
     this.stylesheetResources.push(stylesheetResources);
     return stylesheetResources.resolveUrls(css);

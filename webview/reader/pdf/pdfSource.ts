@@ -1,8 +1,8 @@
 import type { PdfManifest } from '@/books/manifest';
 import { openPdf } from '@/webview/shared/openPdf';
 
-import type { OpenBookParams } from '../protocol';
-import { readManifest } from '../readManifest';
+import type { SourceParams } from '../protocol';
+import { readManifest } from '../preparedFiles';
 import type { ReaderHost, SectionSource } from '../types';
 import { PdfPageView } from './pdfPageView';
 
@@ -10,7 +10,7 @@ const A4_ASPECT_RATIO = Math.SQRT1_2;
 
 /** Until they are loaded, all pages are assumed to have the shape of the first one shown. */
 export async function openPdfSource(
-  { bookId, file, position }: OpenBookParams,
+  { bookId, file, position }: SourceParams,
   host: ReaderHost,
 ): Promise<SectionSource> {
   const [pdf, manifest] = await Promise.all([openPdf(file, host), readManifest<PdfManifest>(bookId)]);

@@ -4,12 +4,11 @@ import { getBookPaths } from '@/books/storageLayout';
 import { getBodyText } from '@/books/text/bodyText';
 import type { SectionText } from '@/books/text/types';
 import { getItemAt } from '@/utils/arrays';
-import { readStoredFile } from '@/webview/shared/files';
 
 import type { FramePool } from '../epub/framePool';
 import { ReflowableView } from '../epub/reflowableView';
-import type { OpenBookParams } from '../protocol';
-import { readManifest } from '../readManifest';
+import type { SourceParams } from '../protocol';
+import { readManifest, readPreparedFile } from '../preparedFiles';
 import type { ReaderHost, SectionSource } from '../types';
 import { createTextDocument } from './textDocument';
 
@@ -21,7 +20,7 @@ const TYPICAL_PAGE_LENGTH = 2500;
  * it is, so `openPageSource` is called when the first such page is needed.
  */
 export async function openReflowSource(
-  { bookId, reflow }: OpenBookParams,
+  { bookId, reflow }: SourceParams,
   pool: FramePool,
   host: ReaderHost,
   openPageSource: () => Promise<SectionSource>,
@@ -32,9 +31,7 @@ export async function openReflowSource(
 
   async function readPageText(sectionIndex: number): Promise<SectionText> {
     const chunkIndex = getChunkIndex(manifest, sectionIndex);
-    const pages: SectionText[] = JSON.parse(
-      await readStoredFile(getBookPaths(bookId).getTextChunk(chunkIndex), 'text'),
-    );
+    const pages = await readPreparedFile<SectionText[]>(getBookPaths(bookId).getTextChunk(chunkIndex));
     return getItemAt(pages, sectionIndex - getItemAt(manifest.chunkStartIndexes, chunkIndex));
   }
 
