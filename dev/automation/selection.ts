@@ -47,7 +47,8 @@ export async function findWordBox(page: Page, word: string) {
 export async function selectWords(page: Page, firstWord: string, lastWord: string): Promise<void> {
   const firstBox = await findWordBox(page, firstWord);
   const lastBox = await findWordBox(page, lastWord);
-  await page.mouse.move(firstBox.left + 1, firstBox.centerY);
+  // Chromium selects nothing when a drag starts within a fraction of a pixel after the middle of a character.
+  await page.mouse.move(Math.ceil(firstBox.left), firstBox.centerY);
   await page.mouse.down();
   await page.mouse.move(lastBox.right - 1, lastBox.centerY, { steps: 4 });
   await page.mouse.up();

@@ -39,6 +39,7 @@ function showReaderWhenReady(sessionId: number, book: Book): void {
   const unsubscribe = useReaderSession.subscribe(({ session }) => {
     const isCurrent = session?.id === sessionId;
     if (isCurrent && session.status !== 'loading') useIsReaderFocused.setState(true);
+    if (isCurrent && session.status === 'failed') navigateToReader();
     if (isCurrent && !session.hasPainted) return;
     unsubscribe();
     clearTimeout(timeout);

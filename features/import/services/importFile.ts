@@ -9,6 +9,7 @@ import { findBookByContent, insertBook, type Book } from '@/services/library/boo
 import { CodedError, getErrorMessage, isStorageFullError } from '@/utils/codedError';
 import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from '@/webview/converter/protocol';
 
+import { isBookFileDamaged, repairBookFile } from './repairBook';
 import { detectStoredFormat, stageBook } from './stageBook';
 
 export interface ImportRequest {
@@ -28,8 +29,8 @@ interface ImportOptions {
   onStored?(book: Book): void;
 }
 
-/** For `duplicate`, `book` is the book with the same content that is already in the library. */
-export type ImportResult = { outcome: 'imported' | 'duplicate'; book: Book };
+/** For `duplicate` and `repaired`, `book` is the book with the same content that was already in the library. */
+export type ImportResult = { outcome: 'imported' | 'duplicate' | 'repaired'; book: Book };
 
 export async function copyPickedFile(file: PickedFile, destinationPath: string): Promise<void> {
   assertWithinLimit('fileTooLarge', file.size ?? 0, MAX_FILE_BYTES);
@@ -68,11 +69,7 @@ function storeBook(
       options.contentHash ?? files.hashFile(sourcePath),
       detectStoredFormat(sourcePath, file.name),
     ]);
-    const existingBook = findBookByContent(fileSize, contentHash);
-    if (existingBook && !allowDuplicate) return { outcome: 'duplicate', book: existingBook };
-
-    assertNotAborted(signal);
-    const staged = await stageBook({
+    const stagingRequest = {
       bookId: id,
       stagingDirectory,
       sourceFile: { path: sourcePath, size: fileSize },
@@ -80,7 +77,17 @@ function storeBook(
       contentHash,
       detectedFormat,
       signal,
-    });
+    };
+    const existingBook = findBookByContent(fileSize, contentHash);
+    if (existingBook && !allowDuplicate) {
+      if (!(await isBookFileDamaged(existingBook))) return { outcome: 'duplicate', book: existingBook };
+      await repairBookFile(existingBook, stagingRequest);
+      onStored?.(existingBook);
+      return { outcome: 'repaired', book: existingBook };
+    }
+
+    assertNotAborted(signal);
+    const staged = await stageBook(stagingRequest);
     assertNotAborted(signal);
 
     const { bookDirectory } = getBookPaths(id);
@@ -122,6 +129,6 @@ function storeBook(
 /** Adds one file to the library. The book is usable on return, and is prepared in the background. */
 export async function importFile(request: ImportRequest, options: ImportOptions = {}): Promise<ImportResult> {
   const result = await storeBook(request, options);
-  if (result.outcome === 'imported') enqueuePreparation(result.book.id);
+  if (result.outcome !== 'duplicate') enqueuePreparation(result.book.id);
   return result;
 }

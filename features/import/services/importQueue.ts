@@ -73,7 +73,7 @@ async function runImport(job: PendingImport, signal: AbortSignal): Promise<Impor
       onStored: ({ id }) => setJobState(job, { status: 'done', bookId: id }),
     });
     if (outcome === 'imported') trackEvent('book_imported');
-    return { status: outcome === 'imported' ? 'done' : 'duplicate', bookId: book.id };
+    return { status: outcome === 'duplicate' ? 'duplicate' : 'done', bookId: book.id };
   } catch (error) {
     if (signal.aborted) return { status: 'canceled' };
     const failure = classifyImportError(error);

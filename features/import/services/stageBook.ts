@@ -9,7 +9,7 @@ import type { StoredFile } from '@/webview/shared/protocol';
 
 import { convertFile, rethrowExtractionError } from './convertFile';
 
-interface StagingRequest {
+export interface StagingRequest {
   readonly bookId: string;
   readonly stagingDirectory: string;
   readonly sourceFile: StoredFile;

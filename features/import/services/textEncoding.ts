@@ -32,16 +32,16 @@ export function hasTextSource(book: Book): Promise<boolean> {
   return getAdapter('files').hasPath(getTextPaths(book).source);
 }
 
-export async function loadEncodingOptions(book: Book): Promise<EncodingOptions> {
+export async function loadChosenEncoding(book: Book): Promise<TextEncoding | undefined> {
   const files = getAdapter('files');
-  const paths = getTextPaths(book);
-  const { detectedEncoding, previews } = await converter.previewEncodings(paths.source);
-  const chosenName =
-    (await files.hasPath(paths.chosenEncoding)) && (await files.readText(paths.chosenEncoding));
-  return {
-    currentEncoding: TEXT_ENCODINGS.find((name) => name === chosenName) ?? detectedEncoding,
-    previews,
-  };
+  const { chosenEncoding: path } = getTextPaths(book);
+  const chosenName = (await files.hasPath(path)) && (await files.readText(path));
+  return TEXT_ENCODINGS.find((name) => name === chosenName);
+}
+
+export async function loadEncodingOptions(book: Book): Promise<EncodingOptions> {
+  const { detectedEncoding, previews } = await converter.previewEncodings(getTextPaths(book).source);
+  return { currentEncoding: (await loadChosenEncoding(book)) ?? detectedEncoding, previews };
 }
 
 /** Keeps the CFI, which addresses the same paragraph unless the structure changed. Otherwise keeps the progress. */
