@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { HeaderCard } from '@/components/HeaderCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useBook, type Book } from '@/services/library/books';
 import { navigation, type StackParamList } from '@/services/navigation';
 
@@ -20,6 +21,8 @@ import { updateConversation, useConversation } from '../store';
 
 function Introduction({ book }: { book: Book }) {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
+  if (isCompactHeight) return <Text color="secondary">{t('assistant.introMessage')}</Text>;
   return (
     <View className="grow items-center justify-center gap-2 py-4">
       <BookCover book={book} width={88} />
