@@ -1,3 +1,7 @@
 const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+// Compression takes a fifth of the build time, and this bundle is only served on loopback.
+config.transformer.minifierConfig.compress = false;
+
+module.exports = config;

@@ -8,6 +8,8 @@ const repositoryRoot = path.dirname(__dirname);
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // The default for two cores is one worker.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   // A module is evaluated when one of its exports is first used, so startup skips unused features.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,4 +1,4 @@
-// Runs the Expo CLI without network access. Expo SDK 58 uses built-ins that Node 20 lacks; core-js adds them.
+// Runs the Expo CLI without network access.
 const { spawn } = require('node:child_process');
 
 const cliArguments = process.argv.slice(2);
@@ -6,7 +6,7 @@ if (cliArguments[0] === 'start') cliArguments.push('--port', process.env.PORT ??
 
 const child = spawn(
   process.execPath,
-  ['-r', 'core-js/stable', require.resolve('expo/bin/cli'), ...cliArguments],
+  ['-r', require.resolve('./nodePolyfills'), require.resolve('expo/bin/cli'), ...cliArguments],
   {
     stdio: 'inherit',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env },

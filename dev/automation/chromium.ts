@@ -11,7 +11,8 @@ export const PHONE_CONTEXT_OPTIONS = {
   locale: 'en-US',
 } satisfies BrowserContextOptions;
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens a context faster, because it has no window interface to load. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Selects `CHROMIUM_PATH`, else a Chromium on `PATH`, else an installed Google Chrome. */
 export function getLaunchOptions(): LaunchOptions {
