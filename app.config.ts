@@ -58,7 +58,7 @@ const config: ExpoConfig = {
   name: 'Leafkeep',
   slug: 'leafkeep',
   scheme: 'leafkeep',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',

@@ -3,7 +3,7 @@ const path = require('node:path');
 module.exports = {
   name: 'Leafkeep',
   slug: 'leafkeep-dev',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
   web: {
