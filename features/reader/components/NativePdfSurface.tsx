@@ -72,7 +72,7 @@ function NativePdf({ zoom }: { zoom: number }) {
 /** The props of the native view are fixed at mount, so a zoom change remounts it at the current page. */
 export function NativePdfSurface() {
   const isNative = useReaderState(({ renderer }) => renderer === 'native');
-  const sessionId = useReaderSession(({ session }) => session?.id);
+  const sessionId = useReaderSession(({ session }) => isNative && session?.id);
   const zoom = useReadingPrefs((prefs) => prefs.zoom);
   return isNative ? <NativePdf key={`${sessionId} ${zoom}`} zoom={zoom} /> : null;
 }

@@ -29,8 +29,9 @@ export function ReaderLayer() {
   const areBarsVisible = useReaderState((state) => state.areBarsVisible);
   // The render that reveals the first page does not also mount the controls.
   const showsControls = useDeferredValue(isFocused) && isFocused;
-  const status = useReaderSession(({ session }) => session?.status);
-  const isBookDisplayed = isFocused && status === 'ready';
+  // Undefined while the layer is hidden, so that starting a session does not render it.
+  const status = useReaderSession(({ session }) => (isFocused ? session?.status : undefined));
+  const isBookDisplayed = status === 'ready';
   const showsContributions = useReaderSession(({ session }) => session?.hasPainted) && isBookDisplayed;
   const { interfaceTheme } = useReadingTheme();
   usePublishDisplaySettings();
@@ -65,8 +66,8 @@ export function ReaderLayer() {
       >
         {showsContributions && <ContributedViews extensionPoint="readerDockedBars" />}
       </View>
-      {isFocused && status === 'loading' && <ReaderLoading />}
-      {isFocused && status === 'failed' && <ReaderFailure />}
+      {status === 'loading' && <ReaderLoading />}
+      {status === 'failed' && <ReaderFailure />}
       {showsControls && <ReaderControls />}
     </ThemedView>
   );
