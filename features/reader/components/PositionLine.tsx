@@ -16,7 +16,7 @@ function Caption(props: TextProps) {
   return <Text variant="caption" color="tertiary" numberOfLines={1} maxFontSizeMultiplier={1.3} {...props} />;
 }
 
-function PositionLabels({ showsChapter }: { showsChapter: boolean }) {
+function PositionLabels({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const labels = usePositionLabels();
   const timeLeft = useTimeLeftLabel();
@@ -31,13 +31,15 @@ function PositionLabels({ showsChapter }: { showsChapter: boolean }) {
       onPress={toggleBars}
       className="h-11 flex-1 flex-row items-center justify-end gap-3 px-2.5"
     >
-      {showsChapter && (
+      {!isCompact && (
         <View className="flex-1 flex-row gap-1 overflow-hidden">
           {chapter !== '' && <Caption className="shrink">{chapter}</Caption>}
           {timeLeft && <Caption className="shrink-0">{chapter === '' ? timeLeft : `· ${timeLeft}`}</Caption>}
         </View>
       )}
-      <Caption testID="reader-position" className="shrink">{`${pageWithPrintedLabel} · ${percent}`}</Caption>
+      <Caption testID="reader-position" className="shrink">
+        {isCompact ? pageWithPrintedLabel : `${pageWithPrintedLabel} · ${percent}`}
+      </Caption>
     </Touchable>
   );
 }
@@ -54,7 +56,7 @@ export function PositionLine() {
     <View className="h-11 flex-row justify-between px-3">
       {isScreenReaderEnabled && <PageTurnButton step={-1} />}
       {showsReturnChip && <ReturnChip position={returnPosition} />}
-      {hasPainted && <PositionLabels showsChapter={!showsReturnChip} />}
+      {hasPainted && <PositionLabels isCompact={showsReturnChip} />}
       {isScreenReaderEnabled && <PageTurnButton step={1} />}
     </View>
   );
